@@ -1,0 +1,101 @@
+/** Everything the core needs from the machine it runs on. `src/platform` has the adapters. */
+export interface Ports {
+  sql: Sql;
+  /** The library's own files. They last, and follow the writer to a new phone. */
+  files: Files;
+  /** Files that the system may delete at any time, and that no system backup holds. */
+  cache: Files;
+  images: Images;
+  crypto: Crypto;
+  codec: Codec;
+  clock: Clock;
+  /** Receives a failure of background work, which has no caller to throw to. */
+  report(error: unknown): void;
+}
+
+export type Bytes = Uint8Array<ArrayBuffer>;
+export type SqlValue = string | number | null;
+
+/** One SQLite connection with FTS5. Statements run in the order they are given. */
+export interface Sql {
+  /** Runs one statement and returns its rows, keyed by column name. */
+  query(sql: string, params: readonly SqlValue[]): Promise<Record<string, SqlValue>[]>;
+  close(): Promise<void>;
+}
+
+/** A folder. Paths are relative, joined by `/`, and always made by the core, never by a user. */
+export interface Files {
+  /** Null if there is no such file. */
+  read(path: string): Promise<Bytes | null>;
+  /** Makes missing folders, and resolves once the bytes are as durable as the platform allows. */
+  write(path: string, bytes: Bytes): Promise<void>;
+  /** Removes a file, or a folder with all it holds. A missing one is no error. */
+  remove(path: string): Promise<void>;
+  /** The names directly inside a folder; none if it is missing. */
+  list(folder: string): Promise<string[]>;
+  /** Starts a file that is too large for memory, replacing any at that path. */
+  create(path: string): Promise<Sink>;
+  /** Null if there is no such file. */
+  open(path: string): Promise<Source | null>;
+  /** In bytes. */
+  freeSpace(): Promise<number>;
+}
+
+/** A file that is written from start to end. */
+export interface Sink {
+  write(bytes: Bytes): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** A file that is read in pieces. */
+export interface Source {
+  size: number;
+  /** Gives fewer than `length` bytes only at the end of the file. */
+  read(offset: number, length: number): Promise<Bytes>;
+  close(): Promise<void>;
+}
+
+/** An image in any format the platform decodes: its bytes, or the address a picker gave. */
+export type ImageInput = Bytes | { uri: string };
+
+export interface Jpeg {
+  bytes: Bytes;
+  width: number;
+  height: number;
+}
+
+export interface Images {
+  /**
+   * Encodes an image anew: upright, on white, without metadata, and no longer than `maxEdge` on
+   * either side, but never enlarged. Null if it is no image that this platform can decode.
+   * Leaves no temporary file behind.
+   */
+  toJpeg(input: ImageInput, options: { maxEdge: number; quality: number }): Promise<Jpeg | null>;
+}
+
+export interface Crypto {
+  subtle: SubtleCrypto;
+  randomBytes(length: number): Bytes;
+  randomUUID(): string;
+}
+
+/** Native conversions, since a loop over bytes is far too slow on a phone's engine. */
+export interface Codec {
+  toBase64(bytes: Bytes): string;
+  /** Throws on anything but standard base64. */
+  fromBase64(text: string): Bytes;
+  encodeUtf8(text: string): Bytes;
+  /** Throws on bytes that are not UTF-8. Keeps a leading byte order mark. */
+  decodeUtf8(bytes: Bytes): string;
+}
+
+export interface Clock {
+  /** Milliseconds since 1970. */
+  now(): number;
+  /** The calendar day (`YYYY-MM-DD`) of a moment, where the device is now. */
+  localDay(time: number): string;
+  /** Calls back once after a delay, and returns a function that cancels the call. */
+  after(ms: number, callback: () => void): () => void;
+  /** Lets the screen draw and take input before long work goes on. */
+  breathe(): Promise<void>;
+}

@@ -1,0 +1,29 @@
+import type { Bytes, ImageInput } from '@/core/ports';
+
+/** What screens need from the platform. `start.ts` supplies it. */
+export interface Device {
+  photoPicker: PhotoPicker;
+  /** Makes a JPEG in memory showable by an image view, until it is released. */
+  showJpeg(bytes: Bytes): { uri: string; release(): void };
+  /** Offers a file to the share sheet; in the browser, downloads it. */
+  share(file: { name: string; mime: string; bytes: Bytes }): Promise<void>;
+  /** Opens this app's page in the system's settings. Absent where there is none. */
+  openSettings?(): void;
+}
+
+export interface PhotoPicker {
+  /** Must be called from a tap. `limit` is at least 1, and not every picker obeys it. */
+  pick(request: { from: 'library' | 'camera'; pageId: string; limit: number }): Promise<Picked>;
+  /** What was picked or shot while Android had ended the app. Answers once. */
+  recover(): Promise<(PickedPhotos & { pageId: string }) | null>;
+}
+
+export type Picked = PickedPhotos | { outcome: 'cancelled' | 'denied' };
+
+export interface PickedPhotos {
+  outcome: 'picked';
+  /** In the order chosen. */
+  images: ImageInput[];
+  /** Deletes the picker's copies, which may still carry a location. */
+  release(): Promise<void>;
+}
