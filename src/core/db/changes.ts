@@ -1,0 +1,89 @@
+/**
+ * Something that a write changes and a read depends on. Each feature may add its own; the write
+ * path announces those of `topics`.
+ */
+export type Topic = string;
+
+export const topics = {
+  /** Any record. */
+  records: 'records',
+  /** A book or bookmark, its counts included. */
+  shelf: 'shelf',
+  trash: 'trash',
+  /** Which pages are live, or on which day or in which bookmark one is. */
+  days: 'days',
+  /** A page is waiting for the search index. */
+  unindexed: 'unindexed',
+  /** A photo may have lost its last use. */
+  loosePhotos: 'loosePhotos',
+  /** Text was locked or deleted forever, and its traces are yet to be cleaned away. */
+  traces: 'traces',
+  record: (id: string) => `record:${id}`,
+  /** Which live children a parent has, or their order. */
+  order: (parentId: string | null) => `order:${parentId}`,
+  /** Anything about any child of a parent. */
+  children: (parentId: string | null) => `children:${parentId}`,
+  local: (name: string) => `local:${name}`,
+} as const;
+
+/** A read that can be watched. Two with the same key give the same answer. */
+export interface LiveQuery<T> {
+  key: string;
+  topics: readonly Topic[];
+  read(): Promise<T>;
+}
+
+export type Changes = ReturnType<typeof createChanges>;
+
+export function createChanges() {
+  const listeners = new Set<{ topics: readonly Topic[]; notify(): void }>();
+
+  function subscribe(topics: readonly Topic[], notify: () => void): () => void {
+    const listener = { topics, notify };
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  }
+
+  function announce(changed: Iterable<Topic>): void {
+    const set = new Set(changed);
+    for (const listener of Array.from(listeners)) {
+      if (listener.topics.some((topic) => set.has(topic))) listener.notify();
+    }
+  }
+
+  /** Reads now and after each change. Reads never overlap, so no old answer follows a newer. */
+  function watch<T>(
+    query: LiveQuery<T>,
+    onValue: (value: T) => void,
+    onError: (error: unknown) => void,
+  ): () => void {
+    let watching = true;
+    let reading = false;
+    let stale = false;
+
+    async function refresh() {
+      stale = true;
+      if (reading) return;
+      reading = true;
+      while (stale && watching) {
+        stale = false;
+        try {
+          const value = await query.read();
+          if (watching) onValue(value);
+        } catch (error) {
+          if (watching) onError(error);
+        }
+      }
+      reading = false;
+    }
+
+    const unsubscribe = subscribe(query.topics, () => void refresh());
+    void refresh();
+    return () => {
+      watching = false;
+      unsubscribe();
+    };
+  }
+
+  return { subscribe, announce, watch };
+}

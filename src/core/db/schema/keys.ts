@@ -1,0 +1,22 @@
+import type { Flag } from './records';
+
+export interface KeysTable {
+  id: string;
+  createdAt: number;
+  retired: Flag;
+  /** A raw P-256 point, in base64. */
+  publicKey: string;
+}
+
+export interface KeyTables {
+  keys: KeysTable;
+}
+
+export const keysV1 = [
+  `create table keys (
+    id text primary key,
+    createdAt integer not null,
+    retired integer not null,
+    publicKey text not null
+  ) strict`,
+];

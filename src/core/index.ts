@@ -1,0 +1,89 @@
+import { pick } from 'es-toolkit';
+import { createKeyring } from './crypto/keyring';
+import { createChanges } from './db/changes';
+import { createChores } from './db/chores';
+import { connect } from './db/connect';
+import { migrate } from './db/migrate';
+import { createLibrary } from './library/library';
+import { createPages } from './library/pages';
+import { discardBlankPages, openVisit } from './library/visit';
+import { createPhotos } from './photos/photos';
+import { planAllows } from './plan/limits';
+import type { Ports } from './ports';
+import { createSettings } from './settings/settings';
+import { createTrash } from './trash/trash';
+import type { Context } from './write/context';
+import { createHolds } from './write/holds';
+import { installId } from './write/install';
+import { createWriter } from './write/writer';
+
+export type { LiveQuery } from './db/changes';
+export { NewerLibraryError } from './db/migrate';
+export { cleanTitle } from './library/library';
+export type { Outline, Page, PageRow } from './library/pages';
+export { COVERS, PLAIN_COVER, type Book, type Bookmark } from './library/shelf';
+export type { Draft, Loaded, SaveRefusal, Visit } from './library/visit';
+export { isLongerThan, LIMITS } from './limits';
+export type { Photo } from './photos/photos';
+export type { Kind, PageSort } from './record/record';
+export { isDiskFull, ok, refuse, type Refusal, type Result } from './result';
+export type { Settings } from './settings/settings';
+export type { TrashItem } from './trash/items';
+
+export type Journal = ReturnType<typeof createJournal>;
+
+/** Opens the library that the ports lead to, making it if there is none. */
+export async function openJournal(ports: Ports): Promise<Journal> {
+  return createJournal(await openContext(ports));
+}
+
+export async function openContext(ports: Ports): Promise<Context> {
+  const db = connect(ports.sql);
+  await migrate(db).catch(async (error: unknown) => {
+    await ports.sql.close();
+    throw error;
+  });
+  const changes = createChanges();
+  const install = await installId(ports);
+  return {
+    ports,
+    db,
+    changes,
+    install,
+    write: createWriter(db, changes, ports, install),
+    chores: createChores(changes, ports),
+    keyring: createKeyring(ports.codec),
+    heldPages: createHolds(),
+  };
+}
+
+export function createJournal(context: Context) {
+  const { db, chores, changes, ports } = context;
+  const openedAt = ports.clock.now();
+  const photos = createPhotos(context);
+  const trash = createTrash(context, planAllows, photos.sweep);
+
+  return {
+    watch: changes.watch,
+    library: createLibrary(context, planAllows),
+    pages: createPages(db),
+    visit: (pageId: string) => openVisit(context, photos, pageId),
+    photos: pick(photos, ['read', 'thumbnail', 'ofPage']),
+    trash,
+    settings: createSettings(context),
+
+    /** Purges the trash and finishes all background work. Call it on launch and on foreground. */
+    async tidy(): Promise<void> {
+      await trash.purge();
+      await discardBlankPages(context, { madeBefore: openedAt });
+      await chores.runAll();
+    },
+
+    async close(): Promise<void> {
+      await chores.stop();
+      // An empty transaction waits its turn behind those under way.
+      await context.write(async () => {});
+      await db.destroy();
+    },
+  };
+}

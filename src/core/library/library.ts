@@ -1,0 +1,161 @@
+import { localValue } from '../db/local';
+import { isDay } from '../document/day';
+import { EMPTY_DOCUMENT } from '../document/document';
+import { isLongerThan, LIMITS } from '../limits';
+import type { Allows } from '../plan/limits';
+import { edit, setFields, type Fields } from '../record/acts';
+import {
+  blankRecord,
+  shownContent,
+  type Kind,
+  type PageSort,
+  type Writing,
+} from '../record/record';
+import { ok, refuse, type Result } from '../result';
+import type { Stored } from '../write/change';
+import type { Context } from '../write/context';
+import type { Write } from '../write/writer';
+import { appendPages, indexAtEnd, placeAt } from './order';
+import { createShelf } from './shelf';
+import { countOf, liveChildren, positionOf } from './siblings';
+
+const ANY: Kind[] = ['book', 'bookmark', 'page'];
+
+/** A book's or bookmark's title as it is stored, or null if its length is wrong. */
+export function cleanTitle(kind: 'book' | 'bookmark', typed: string): string | null {
+  const title = typed.replace(/[\r\n\t]+/g, ' ').trim();
+  return title === '' || isLongerThan(title, LIMITS[`${kind}Title`]) ? null : title;
+}
+
+export function isColor(text: string): boolean {
+  return /^#[0-9a-f]{6}$/i.test(text);
+}
+
+export function createLibrary({ db, write, ports }: Context, allows: Allows) {
+  /** Acts on a live record of one of these kinds, in a transaction. */
+  function withLive<T, Reason extends string = never>(
+    id: string,
+    kinds: Kind[],
+    act: (write: Write, stored: Stored) => Promise<Result<T, Reason>>,
+  ): Promise<Result<T, Reason | 'missing'>> {
+    return write(async (write) => {
+      const stored = await write.get(id);
+      const found = stored?.row.status === 'live' && kinds.includes(stored.row.kind);
+      return found ? act(write, stored) : refuse('missing');
+    });
+  }
+
+  async function add(write: Write, kind: Kind, parent: string | null, writing: Writing) {
+    const blank = blankRecord(ports.crypto.randomUUID(), kind, write.now);
+    const order = await indexAtEnd(write.db, parent);
+    const record = edit(setFields(blank, { parent, order }, write), writing, write);
+    await write.put([{ before: undefined, record }]);
+    return record.id;
+  }
+
+  async function rewrite(write: Write, before: Stored, next: Partial<Writing>) {
+    const { title = '', color } = shownContent(before.record) ?? {};
+    await write.put([{ before, record: edit(before.record, { title, color, ...next }, write) }]);
+    return ok();
+  }
+
+  const set = (id: string, kinds: Kind[], fields: Partial<Fields>) =>
+    withLive(id, kinds, async (write, before) => {
+      await write.put([{ before, record: setFields(before.record, fields, write) }]);
+      return ok();
+    });
+
+  const canAddBook = async (on = db) =>
+    allows(on, 'book', (await countOf(liveChildren(on, null))) + 1);
+  const canAddBookmark = async (bookId: string, on = db) =>
+    allows(on, 'bookmark', (await countOf(liveChildren(on, bookId))) + 1);
+  const lastBookmarks = localValue<Record<string, string>>('lastBookmarks', {});
+  const lastBook = localValue<string | null>('lastBook', null);
+
+  return {
+    ...createShelf(db),
+
+    /** Whether the plan has room, so that a screen can say so before asking for a title. */
+    roomForBook: async () => ((await canAddBook()) ? ok() : refuse('book-limit')),
+    roomForBookmark: async (bookId: string) =>
+      (await canAddBookmark(bookId)) ? ok() : refuse('bookmark-limit'),
+
+    /** `firstBookmark` is "General" in the writer's language. */
+    addBook: (book: { title: string; color: string; firstBookmark: string }) =>
+      write(async (write) => {
+        const title = cleanTitle('book', book.title);
+        const first = cleanTitle('bookmark', book.firstBookmark);
+        if (!title || !first) return refuse('title-length');
+        if (!isColor(book.color)) throw new Error(`${book.color} is no colour`);
+        if (!(await canAddBook(write.db))) return refuse('book-limit');
+        const id = await add(write, 'book', null, { title, color: book.color });
+        return ok({ id, bookmarkId: await add(write, 'bookmark', id, { title: first }) });
+      }),
+
+    addBookmark: (bookId: string, typed: string) =>
+      withLive<string, 'title-length' | 'bookmark-limit'>(bookId, ['book'], async (write) => {
+        const title = cleanTitle('bookmark', typed);
+        if (!title) return refuse('title-length');
+        if (!(await canAddBookmark(bookId, write.db))) return refuse('bookmark-limit');
+        return ok(await add(write, 'bookmark', bookId, { title }));
+      }),
+
+    addPage: (bookmarkId: string, day?: string) =>
+      withLive(bookmarkId, ['bookmark'], async (write) => {
+        const entryDate = day ?? ports.clock.localDay(write.now);
+        if (!isDay(entryDate)) throw new Error(`${entryDate} is no day`);
+        const body = { keyId: null, photoIds: [], data: EMPTY_DOCUMENT };
+        return ok(
+          await add(write, 'page', bookmarkId, { title: '', entryDate, body, blank: true }),
+        );
+      }),
+
+    /** For books and bookmarks. A page's title is saved with its text. */
+    rename: (id: string, typed: string) =>
+      withLive<undefined, 'title-length'>(id, ['book', 'bookmark'], async (write, before) => {
+        const title = cleanTitle(before.row.kind === 'book' ? 'book' : 'bookmark', typed);
+        return title ? rewrite(write, before, { title }) : refuse('title-length');
+      }),
+
+    setColor: (id: string, color: string) =>
+      withLive(id, ['book'], (write, before) => {
+        if (!isColor(color)) throw new Error(`${color} is no colour`);
+        return rewrite(write, before, { color });
+      }),
+
+    setSort: (bookmarkId: string, sort: PageSort) => set(bookmarkId, ['bookmark'], { sort }),
+    pin: (id: string, pin: boolean) => set(id, ANY, { pin }),
+
+    /** `position` is where it then stands among its siblings, the pinned ones counted. */
+    place: (id: string, position: number) =>
+      withLive(id, ANY, async (write, { row }) => {
+        await placeAt(write, row, position);
+        return ok();
+      }),
+
+    shift: (id: string, by: -1 | 1) =>
+      withLive(id, ANY, async (write, { row }) => {
+        await placeAt(write, row, (await positionOf(write.db, row, 'manual')) + by);
+        return ok();
+      }),
+
+    movePages: (ids: string[], bookmarkId: string) =>
+      withLive(bookmarkId, ['bookmark'], async (write) => {
+        await appendPages(write, ids, bookmarkId);
+        return ok();
+      }),
+
+    /** Where the writer last was. Either may have gone since. */
+    lastBook: () => lastBook.read(db),
+    async lastBookmark(bookId: string): Promise<string | null> {
+      const last = await lastBookmarks.read(db);
+      return Object.hasOwn(last, bookId) ? last[bookId]! : null;
+    },
+    rememberBookmark: (bookId: string, bookmarkId: string) =>
+      write(async (write) => {
+        const last = await lastBookmarks.read(write.db);
+        await lastBookmarks.write(write, { ...last, [bookId]: bookmarkId });
+        await lastBook.write(write, bookId);
+      }),
+  };
+}

@@ -1,0 +1,162 @@
+import { sql } from 'kysely';
+import { topics, type LiveQuery } from '../db/changes';
+import type { Db } from '../db/connect';
+import type { Flag } from '../db/schema/records';
+import type { PageSort } from '../record/record';
+import type { Row } from '../write/change';
+import { PLAIN_COVER } from './shelf';
+import { group, neighbourOf, positionOf } from './siblings';
+
+/** What a list shows of a page. A locked one has no excerpt and no photo. */
+export interface PageRow {
+  id: string;
+  title: string;
+  excerpt: string;
+  entryDate: string;
+  pinned: boolean;
+  locked: boolean;
+  /** Edited on two devices. */
+  conflicted: boolean;
+  coverPhotoId: string | null;
+}
+
+export interface Page extends PageRow {
+  /** Changes whenever the shown title, date or text does. */
+  version: string;
+  book: { id: string; title: string; color: string };
+  bookmark: { id: string; title: string };
+  previousId: string | null;
+  nextId: string | null;
+}
+
+/** The shape of a bookmark's list, without its rows. */
+export interface Outline {
+  sort: PageSort;
+  total: number;
+  pinned: number;
+  /** The unpinned pages' months (`YYYY-MM`) in list order; none when sorted manually. */
+  months: { month: string; count: number }[];
+}
+
+export const PAGE_COLUMNS = [
+  'records.id',
+  'records.title',
+  'records.excerpt',
+  'records.entryDate',
+  'records.pinned',
+  'records.locked',
+  'records.conflicted',
+  'records.coverPhotoId',
+] as const;
+
+export function toPageRow(row: Pick<Row, keyof PageRow>): PageRow {
+  const { id, title, excerpt, coverPhotoId } = row;
+  const flags = { pinned: !!row.pinned, locked: !!row.locked, conflicted: !!row.conflicted };
+  return { id, title, excerpt, coverPhotoId, entryDate: row.entryDate!, ...flags };
+}
+
+/** Reads of live pages. None of them loads a body. */
+export function createPages(db: Db) {
+  async function readHead(bookmarkId: string): Promise<Omit<Outline, 'months'>> {
+    const pinned = sql<number>`(
+      select count(*) from records as page
+      where page.parentId = records.id and page.status = 'live' and page.pinned = 1)`;
+    const head = await db
+      .selectFrom('records')
+      .select(['sort', 'liveChildren as total', pinned.as('pinned')])
+      .where('id', '=', bookmarkId)
+      .where('kind', '=', 'bookmark')
+      .executeTakeFirst();
+    return head ?? { sort: 'manual', total: 0, pinned: 0 };
+  }
+
+  async function readOutline(bookmarkId: string): Promise<Outline> {
+    const head = await readHead(bookmarkId);
+    if (head.sort === 'manual') return { ...head, months: [] };
+    // Hops from month to month in the index and counts each range there, which needs no sorting.
+    const listed = sql`from records where parentId = ${bookmarkId} and status = 'live' and pinned = 0`;
+    const { rows } = await sql<Outline['months'][number]>`
+      with recursive months (month) as (
+        select substr(min(entryDate), 1, 7) ${listed}
+        union all
+        select (select substr(min(entryDate), 1, 7) ${listed} and entryDate > month || '~')
+        from months where month is not null)
+      select month, (select count(*) ${listed} and entryDate between month and month || '~') as count
+      from months where month is not null`.execute(db);
+    return { ...head, months: head.sort === 'newest' ? rows.reverse() : rows };
+  }
+
+  async function readRows(bookmarkId: string, offset: number, limit: number): Promise<PageRow[]> {
+    const { sort, pinned } = await readHead(bookmarkId);
+    const read = async (flag: Flag, from: number, count: number) =>
+      count > 0
+        ? group(db, bookmarkId, flag, sort).select(PAGE_COLUMNS).limit(count).offset(from).execute()
+        : [];
+    const first = await read(1, offset, Math.min(limit, pinned - offset));
+    const rest = await read(0, Math.max(0, offset - pinned), limit - first.length);
+    return [...first, ...rest].map(toPageRow);
+  }
+
+  function find(id: string) {
+    return db
+      .selectFrom('records')
+      .innerJoin('records as bookmark', 'bookmark.id', 'records.parentId')
+      .innerJoin('records as book', 'book.id', 'bookmark.parentId')
+      .select(PAGE_COLUMNS)
+      .select(['records.parentId', 'records.sortIndex', 'records.createdAt', 'records.version'])
+      .select(['bookmark.id as bookmarkId', 'bookmark.title as bookmarkTitle', 'bookmark.sort'])
+      .select(['book.id as bookId', 'book.title as bookTitle', 'book.color'])
+      .where('records.id', '=', id)
+      .where('records.status', '=', 'live')
+      .executeTakeFirst();
+  }
+
+  async function readPage(id: string): Promise<Page | null> {
+    const row = await find(id);
+    if (!row) return null;
+    return {
+      ...toPageRow(row),
+      version: row.version!,
+      book: { id: row.bookId, title: row.bookTitle, color: row.color ?? PLAIN_COVER },
+      bookmark: { id: row.bookmarkId, title: row.bookmarkTitle },
+      previousId: await neighbourOf(db, row, row.sort, true),
+      nextId: await neighbourOf(db, row, row.sort, false),
+    };
+  }
+
+  return {
+    /** An autosave does not read it again, unless the entry date changed. */
+    outline: (bookmarkId: string): LiveQuery<Outline> => ({
+      key: `outline:${bookmarkId}`,
+      topics: [topics.order(bookmarkId)],
+      read: () => readOutline(bookmarkId),
+    }),
+
+    /** A window of a bookmark's list. */
+    rows: (bookmarkId: string, offset: number, limit: number): LiveQuery<PageRow[]> => ({
+      key: `rows:${offset}:${limit}:${bookmarkId}`,
+      topics: [topics.children(bookmarkId)],
+      read: () => readRows(bookmarkId, offset, limit),
+    }),
+
+    /** Null if it is missing or in the trash. */
+    page: (id: string): LiveQuery<Page | null> => ({
+      key: `page:${id}`,
+      topics: [topics.record(id), topics.shelf, topics.days],
+      read: () => readPage(id),
+    }),
+
+    /** Its place in its bookmark's list, from 0. */
+    async position(id: string): Promise<number | null> {
+      const row = await find(id);
+      return row ? positionOf(db, row, row.sort) : null;
+    },
+
+    /** All of a bookmark's pages, in list order. */
+    async ids(bookmarkId: string): Promise<string[]> {
+      const { sort } = await readHead(bookmarkId);
+      const read = (flag: Flag) => group(db, bookmarkId, flag, sort).select('id').execute();
+      return [...(await read(1)), ...(await read(0))].map(({ id }) => id);
+    },
+  };
+}

@@ -1,0 +1,76 @@
+import { sql } from 'kysely';
+import { topics, type LiveQuery } from '../db/changes';
+import type { Db } from '../db/connect';
+import type { PageSort } from '../record/record';
+import { liveChildren } from './siblings';
+
+export const COVERS = [
+  '#8C3B32',
+  '#9A5420',
+  '#7A6418',
+  '#3F6648',
+  '#2C6468',
+  '#35507F',
+  '#6A4572',
+  '#55514B',
+] as const;
+
+/** The cover of a recovered book, which has no colour of its own. */
+export const PLAIN_COVER = COVERS[7];
+
+/** An empty title means that it was recovered: it exists only because writing is in it. */
+export interface Book {
+  id: string;
+  title: string;
+  color: string;
+  pinned: boolean;
+  bookmarkCount: number;
+  pageCount: number;
+}
+
+export interface Bookmark {
+  id: string;
+  bookId: string;
+  title: string;
+  pinned: boolean;
+  sort: PageSort;
+  pageCount: number;
+}
+
+/** The live books and bookmarks. Their counts are kept by the write path, so no page is read. */
+export function createShelf(db: Db) {
+  const live = <T>(key: string, read: () => Promise<T>): LiveQuery<T> => ({
+    key,
+    topics: [topics.shelf],
+    read,
+  });
+  const inOrder = (parentId: string | null) =>
+    liveChildren(db, parentId).orderBy('pinned', 'desc').orderBy('sortIndex').orderBy('id');
+
+  async function readBooks(id?: string): Promise<Book[]> {
+    const pageCount = sql<number>`(
+      select total(liveChildren) from records as bookmark
+      where bookmark.parentId = records.id and bookmark.status = 'live')`;
+    const rows = await inOrder(null)
+      .select(['id', 'title', 'color', 'pinned', 'liveChildren as bookmarkCount'])
+      .select(pageCount.as('pageCount'))
+      .$if(id !== undefined, (query) => query.where('id', '=', id!))
+      .execute();
+    return rows.map((row) => ({ ...row, color: row.color ?? PLAIN_COVER, pinned: !!row.pinned }));
+  }
+
+  async function readBookmarks(bookId: string): Promise<Bookmark[]> {
+    const rows = await inOrder(bookId)
+      .select(['id', 'title', 'pinned', 'sort', 'liveChildren as pageCount'])
+      .where('kind', '=', 'bookmark')
+      .execute();
+    return rows.map((row) => ({ ...row, bookId, pinned: !!row.pinned }));
+  }
+
+  return {
+    books: () => live('books', () => readBooks()),
+    /** Null if it is missing or in the trash. */
+    book: (id: string) => live(`book:${id}`, async () => (await readBooks(id))[0] ?? null),
+    bookmarks: (bookId: string) => live(`bookmarks:${bookId}`, () => readBookmarks(bookId)),
+  };
+}

@@ -1,0 +1,21 @@
+export const DAY = 24 * 60 * 60 * 1000;
+
+/** Lengths count Unicode code points. */
+export const LIMITS = {
+  bookTitle: 80,
+  bookmarkTitle: 60,
+  pageTitle: 200,
+  body: 1_000_000,
+  nesting: 64,
+  query: 200,
+  photosPerPage: 20,
+  /** One photo or one record in a file. */
+  recordBytes: 64 * 1024 * 1024,
+  trashDays: 30,
+} as const;
+
+export function isLongerThan(text: string, limit: number): boolean {
+  if (text.length <= limit) return false;
+  if (text.length > 2 * limit) return true;
+  return text.replace(/[\uD800-\uDBFF][\uDC00-\uDFFF]/g, '_').length > limit;
+}

@@ -1,0 +1,26 @@
+import type { Db } from '../db/connect';
+import { localValue } from '../db/local';
+
+export interface Entitlement {
+  plan: 'free' | 'unlimited';
+  productId: string;
+  purchasedAt: number | null;
+  verifiedAt: number | null;
+}
+
+export const FREE_LIMITS = { book: 3, bookmark: 3 } as const;
+
+export const entitlement = localValue<Entitlement>('entitlement', {
+  plan: 'free',
+  productId: 'unlimited_lifetime',
+  purchasedAt: null,
+  verifiedAt: null,
+});
+
+export type LimitReason = 'book-limit' | 'bookmark-limit';
+
+/** Whether the plan allows this many live books, or this many live bookmarks in one book. */
+export type Allows = (db: Db, kind: 'book' | 'bookmark', count: number) => Promise<boolean>;
+
+export const planAllows: Allows = async (db, kind, count) =>
+  count <= FREE_LIMITS[kind] || (await entitlement.read(db)).plan === 'unlimited';

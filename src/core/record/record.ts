@@ -1,0 +1,104 @@
+import { uniqBy } from 'es-toolkit';
+import { NO_STAMP, type Stamp, type Vector } from './stamp';
+
+export type Kind = 'book' | 'bookmark' | 'page';
+export type PageSort = 'manual' | 'newest' | 'oldest';
+
+/** A book, bookmark or page, with all that two copies of it need in order to merge. */
+export interface JournalRecord {
+  id: string;
+  kind: Kind;
+  createdAt: number;
+  parent: Stamped<string | null>;
+  order: Stamped<number>;
+  pin: Stamped<boolean>;
+  lock: Stamped<boolean>;
+  /** How a bookmark sorts its pages. */
+  sort: Stamped<PageSort>;
+  /** Usually one. Several after edits on two devices, none once deleted forever. */
+  contents: Content[];
+  vector: Vector;
+  /** Fields from a newer app, kept and sent on. */
+  extra?: Record<string, Stamped<unknown>>;
+}
+
+export interface Stamped<T> {
+  value: T;
+  stamp: Stamp;
+}
+
+export interface Content extends Writing {
+  stamp: Stamp;
+  /**
+   * The stamp of the edit that made this writing. A restore or a move renews `stamp` and keeps
+   * this, so it names a text: for an open editor, for its stored body, and between two devices.
+   */
+  origin: Stamp;
+  updatedAt: number;
+  trash?: TrashMark;
+}
+
+export interface Writing {
+  title: string;
+  color?: string;
+  entryDate?: string;
+  body?: Body;
+  /** On a new page until it first holds a title, text or photo. */
+  blank?: true;
+  /** Fields from a newer app, kept and sent on. */
+  extra?: Record<string, unknown>;
+}
+
+export interface TrashMark {
+  at: number;
+  withParent: boolean;
+}
+
+export interface Body {
+  /** The key that it is encrypted to, or null if it is readable. */
+  keyId: string | null;
+  /** In the document's order. Readable even when locked, so that photos can be kept and synced. */
+  photoIds: string[];
+  /**
+   * The document's JSON, or its ciphertext in base64. Absent where the body is already stored
+   * under the content's origin, so that pinning or trashing a page never loads its text.
+   */
+  data?: string;
+}
+
+/** What is known of a record that nobody has written yet. It loses every merge. */
+export function blankRecord(id: string, kind: Kind, createdAt: number): JournalRecord {
+  const unset = <T>(value: T) => ({ value, stamp: NO_STAMP });
+  return {
+    id,
+    kind,
+    createdAt,
+    parent: unset(null),
+    order: unset(0),
+    pin: unset(false),
+    lock: unset(false),
+    sort: unset<PageSort>('manual'),
+    contents: [],
+    vector: {},
+  };
+}
+
+/** The distinct writings of a record, the shown one first: out of the trash, then the newest. */
+export function writingsOf({ contents }: JournalRecord): Content[] {
+  if (contents.length < 2) return contents;
+  const ranked = [...contents].sort(
+    (a, b) =>
+      Number(!!a.trash) - Number(!!b.trash) ||
+      b.updatedAt - a.updatedAt ||
+      (a.stamp < b.stamp ? 1 : -1),
+  );
+  return uniqBy(ranked, (content) => content.origin);
+}
+
+export function shownContent(record: JournalRecord): Content | undefined {
+  return writingsOf(record)[0];
+}
+
+export function photoIdsOf(record: JournalRecord): string[] {
+  return record.contents.flatMap((content) => content.body?.photoIds ?? []);
+}

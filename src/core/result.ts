@@ -1,0 +1,24 @@
+/** The answer of an action that may be refused for an expected reason. Bugs throw instead. */
+export type Result<T, Reason extends string> = { ok: true; value: T } | Refusal<Reason>;
+
+export interface Refusal<Reason extends string> {
+  ok: false;
+  reason: Reason;
+}
+
+export function ok(): { ok: true; value: undefined };
+export function ok<T>(value: T): { ok: true; value: T };
+export function ok(value?: unknown) {
+  return { ok: true, value };
+}
+
+export function refuse<Reason extends string>(reason: Reason): Refusal<Reason> {
+  return { ok: false, reason };
+}
+
+/** Whether an error says that there is no room, in the words of SQLite or any file system. */
+export function isDiskFull(error: unknown): boolean {
+  return /disk is full|SQLITE_FULL|ENOSPC|No space left|enough space|out of space|QuotaExceeded/i.test(
+    String(error),
+  );
+}
