@@ -10,6 +10,8 @@ import { discardBlankPages, openVisit } from './library/visit';
 import { createPhotos } from './photos/photos';
 import { planAllows } from './plan/limits';
 import type { Ports } from './ports';
+import { createIndexer } from './search/indexer';
+import { createSearch } from './search/search';
 import { createSettings } from './settings/settings';
 import { createTrash } from './trash/trash';
 import type { Context } from './write/context';
@@ -19,7 +21,7 @@ import { createWriter } from './write/writer';
 
 export type { LiveQuery } from './db/changes';
 export { NewerLibraryError } from './db/migrate';
-export { cleanTitle } from './library/library';
+export { cleanTitle, type Place } from './library/library';
 export type { Outline, Page, PageRow } from './library/pages';
 export { COVERS, PLAIN_COVER, type Book, type Bookmark } from './library/shelf';
 export type { Draft, Loaded, SaveRefusal, Visit } from './library/visit';
@@ -27,6 +29,9 @@ export { isLongerThan, LIMITS } from './limits';
 export type { Photo } from './photos/photos';
 export type { Kind, PageSort } from './record/record';
 export { isDiskFull, ok, refuse, type Refusal, type Result } from './result';
+export type { Hit, SearchRequest } from './search/search';
+export type { Highlighted } from './text/match';
+export { digest } from './document/document';
 export type { Settings } from './settings/settings';
 export type { TrashItem } from './trash/items';
 
@@ -61,6 +66,7 @@ export function createJournal(context: Context) {
   const { db, chores, changes, ports } = context;
   const openedAt = ports.clock.now();
   const photos = createPhotos(context);
+  const indexer = createIndexer(context);
   const trash = createTrash(context, planAllows, photos.sweep);
 
   return {
@@ -70,6 +76,7 @@ export function createJournal(context: Context) {
     visit: (pageId: string) => openVisit(context, photos, pageId),
     photos: pick(photos, ['read', 'thumbnail', 'ofPage']),
     trash,
+    search: createSearch(context, indexer),
     settings: createSettings(context),
 
     /** Purges the trash and finishes all background work. Call it on launch and on foreground. */

@@ -5,10 +5,13 @@ export interface Device {
   photoPicker: PhotoPicker;
   /** Makes a JPEG in memory showable by an image view, until it is released. */
   showJpeg(bytes: Bytes): { uri: string; release(): void };
+  fromBase64(text: string): Bytes;
   /** Offers a file to the share sheet; in the browser, downloads it. */
   share(file: { name: string; mime: string; bytes: Bytes }): Promise<void>;
   /** Opens this app's page in the system's settings. Absent where there is none. */
   openSettings?(): void;
+  /** Has a browser ask before it closes the tab on unsaved work. Returns the way to stop. */
+  guardExit?(hasUnsavedWork: () => boolean): () => void;
 }
 
 export interface PhotoPicker {

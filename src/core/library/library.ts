@@ -4,13 +4,7 @@ import { EMPTY_DOCUMENT } from '../document/document';
 import { isLongerThan, LIMITS } from '../limits';
 import type { Allows } from '../plan/limits';
 import { edit, setFields, type Fields } from '../record/acts';
-import {
-  blankRecord,
-  shownContent,
-  type Kind,
-  type PageSort,
-  type Writing,
-} from '../record/record';
+import { blankRecord, type Kind, type PageSort, type Writing } from '../record/record';
 import { ok, refuse, type Result } from '../result';
 import type { Stored } from '../write/change';
 import type { Context } from '../write/context';
@@ -21,14 +15,18 @@ import { countOf, liveChildren, positionOf } from './siblings';
 
 const ANY: Kind[] = ['book', 'bookmark', 'page'];
 
+export interface Place {
+  bookId: string | null;
+  /** The last bookmark of each book. */
+  bookmarkIds: Record<string, string>;
+}
+
+const lastPlace = localValue<Place>('place', { bookId: null, bookmarkIds: {} });
+
 /** A book's or bookmark's title as it is stored, or null if its length is wrong. */
 export function cleanTitle(kind: 'book' | 'bookmark', typed: string): string | null {
   const title = typed.replace(/[\r\n\t]+/g, ' ').trim();
   return title === '' || isLongerThan(title, LIMITS[`${kind}Title`]) ? null : title;
-}
-
-export function isColor(text: string): boolean {
-  return /^#[0-9a-f]{6}$/i.test(text);
 }
 
 export function createLibrary({ db, write, ports }: Context, allows: Allows) {
@@ -53,12 +51,6 @@ export function createLibrary({ db, write, ports }: Context, allows: Allows) {
     return record.id;
   }
 
-  async function rewrite(write: Write, before: Stored, next: Partial<Writing>) {
-    const { title = '', color } = shownContent(before.record) ?? {};
-    await write.put([{ before, record: edit(before.record, { title, color, ...next }, write) }]);
-    return ok();
-  }
-
   const set = (id: string, kinds: Kind[], fields: Partial<Fields>) =>
     withLive(id, kinds, async (write, before) => {
       await write.put([{ before, record: setFields(before.record, fields, write) }]);
@@ -69,8 +61,6 @@ export function createLibrary({ db, write, ports }: Context, allows: Allows) {
     allows(on, 'book', (await countOf(liveChildren(on, null))) + 1);
   const canAddBookmark = async (bookId: string, on = db) =>
     allows(on, 'bookmark', (await countOf(liveChildren(on, bookId))) + 1);
-  const lastBookmarks = localValue<Record<string, string>>('lastBookmarks', {});
-  const lastBook = localValue<string | null>('lastBook', null);
 
   return {
     ...createShelf(db),
@@ -86,7 +76,6 @@ export function createLibrary({ db, write, ports }: Context, allows: Allows) {
         const title = cleanTitle('book', book.title);
         const first = cleanTitle('bookmark', book.firstBookmark);
         if (!title || !first) return refuse('title-length');
-        if (!isColor(book.color)) throw new Error(`${book.color} is no colour`);
         if (!(await canAddBook(write.db))) return refuse('book-limit');
         const id = await add(write, 'book', null, { title, color: book.color });
         return ok({ id, bookmarkId: await add(write, 'bookmark', id, { title: first }) });
@@ -111,16 +100,13 @@ export function createLibrary({ db, write, ports }: Context, allows: Allows) {
       }),
 
     /** For books and bookmarks. A page's title is saved with its text. */
-    rename: (id: string, typed: string) =>
+    rename: (id: string, typed: string, cover?: string) =>
       withLive<undefined, 'title-length'>(id, ['book', 'bookmark'], async (write, before) => {
         const title = cleanTitle(before.row.kind === 'book' ? 'book' : 'bookmark', typed);
-        return title ? rewrite(write, before, { title }) : refuse('title-length');
-      }),
-
-    setColor: (id: string, color: string) =>
-      withLive(id, ['book'], (write, before) => {
-        if (!isColor(color)) throw new Error(`${color} is no colour`);
-        return rewrite(write, before, { color });
+        if (!title) return refuse('title-length');
+        const color = cover ?? before.row.color ?? undefined;
+        await write.put([{ before, record: edit(before.record, { title, color }, write) }]);
+        return ok();
       }),
 
     setSort: (bookmarkId: string, sort: PageSort) => set(bookmarkId, ['bookmark'], { sort }),
@@ -145,17 +131,8 @@ export function createLibrary({ db, write, ports }: Context, allows: Allows) {
         return ok();
       }),
 
-    /** Where the writer last was. Either may have gone since. */
-    lastBook: () => lastBook.read(db),
-    async lastBookmark(bookId: string): Promise<string | null> {
-      const last = await lastBookmarks.read(db);
-      return Object.hasOwn(last, bookId) ? last[bookId]! : null;
-    },
-    rememberBookmark: (bookId: string, bookmarkId: string) =>
-      write(async (write) => {
-        const last = await lastBookmarks.read(write.db);
-        await lastBookmarks.write(write, { ...last, [bookId]: bookmarkId });
-        await lastBook.write(write, bookId);
-      }),
+    /** Where the writer last was. Any of it may have gone since. */
+    lastPlace: () => lastPlace.read(db),
+    rememberPlace: (place: Place) => write((write) => lastPlace.write(write, place)),
   };
 }

@@ -146,10 +146,10 @@ export function createPages(db: Db) {
       read: () => readPage(id),
     }),
 
-    /** Its place in its bookmark's list, from 0. */
-    async position(id: string): Promise<number | null> {
+    /** Its place in a bookmark's list, from 0; null if it is not there. */
+    async position(id: string, bookmarkId: string): Promise<number | null> {
       const row = await find(id);
-      return row ? positionOf(db, row, row.sort) : null;
+      return row?.parentId === bookmarkId ? positionOf(db, row, row.sort) : null;
     },
 
     /** All of a bookmark's pages, in list order. */

@@ -58,26 +58,26 @@ export function createPhotos(context: Context) {
   }
 
   /** A small JPEG for lists. A locked page's photo has none. */
-  async function thumbnail(id: string): Promise<Bytes | null> {
+  async function thumbnail(id: string): Promise<Result<{ bytes: Bytes }, 'missing'>> {
     const readablePath = async () => {
       const photo = await find(id);
       return photo && !photo.locked && !photo.keyId ? photo.localPath : null;
     };
     const localPath = await readablePath();
-    if (!localPath) return null;
+    if (!localPath) return refuse('missing');
     const path = thumbnailPath(localPath);
     const cached = await ports.cache.read(path);
     // A kill while it was written leaves a file without JPEG's end marker.
-    if (cached?.at(-2) === 0xff && cached.at(-1) === 0xd9) return cached;
+    if (cached?.at(-2) === 0xff && cached.at(-1) === 0xd9) return ok({ bytes: cached });
 
     const original = await ports.files.read(localPath);
     const small = original && (await ports.images.toJpeg(original, THUMBNAIL_FORMAT));
-    if (!small) return null;
+    if (!small) return refuse('missing');
     // With no room to keep it, it is made again next time.
     await ports.cache.write(path, small.bytes).catch(() => {});
-    if ((await readablePath()) === localPath) return small.bytes;
+    if ((await readablePath()) === localPath) return ok(small);
     await ports.cache.remove(path);
-    return null;
+    return refuse('missing');
   }
 
   /** File first, row second. A locked page's photo is never on disk unencrypted. */

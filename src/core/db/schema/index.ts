@@ -2,8 +2,11 @@ import { keysV1, type KeyTables } from './keys';
 import { localV1, type LocalTables } from './local';
 import { photosV1, type PhotoTables } from './photos';
 import { recordsV1, type RecordTables } from './records';
+import { searchV1 } from './search';
 
 export type Tables = RecordTables & PhotoTables & KeyTables & LocalTables;
 
 /** The statements of each migration, in order. One that has been released never changes. */
-export const MIGRATIONS: string[][] = [[...recordsV1, ...photosV1, ...keysV1, ...localV1]];
+export const MIGRATIONS: string[][] = [
+  [...recordsV1, ...photosV1, ...keysV1, ...localV1, ...searchV1],
+];

@@ -1,0 +1,37 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="icon" href="/icon.svg" />
+    <style>
+      html,
+      body,
+      #root {
+        display: flex;
+        flex: 1;
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+        background: light-dark(#f1ece1, #161412);
+        color-scheme: light dark;
+        line-break: strict;
+      }
+      #root {
+        color-scheme: inherit;
+      }
+      body {
+        color-scheme: inherit;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>This app needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,5 @@
+import { pathToFileURL } from 'node:url';
+import { buildCommandLine, buildWeb } from './builds.mts';
+
+await buildWeb();
+await import(pathToFileURL(await buildCommandLine()).href);

@@ -1,0 +1,2 @@
+/** A failure that the user can act on. It is printed without a stack. */
+export class Failure extends Error {}

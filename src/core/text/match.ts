@@ -1,0 +1,64 @@
+import { escapeRegExp, once } from 'es-toolkit';
+import { fold, unfold, type Span } from './fold';
+import { syllablesFrom } from './hangul';
+import type { Term, Unit } from './query';
+
+/** A text, with the places in it that match. */
+export interface Highlighted {
+  text: string;
+  spans: Span[];
+}
+
+const BEFORE = 16;
+const SNIPPET = 120;
+const JOINS_PREVIOUS =
+  /^(?:[\uDC00-\uDFFF\u1160-\u11FF]|\p{M}|\u200D|\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator})*/u;
+
+export type Matcher = ReturnType<typeof createMatcher>;
+
+/** Finds terms in original text: as typed if any is there, else in their unfinished forms. */
+export function createMatcher(terms: Term[]) {
+  const exact = patternOf(terms.map((term) => term.exact));
+  const unfinished = once(() => patternOf(terms.flatMap((term) => term.unfinished)));
+
+  function spansIn(text: string, most: number): Span[] {
+    const folded = fold(text);
+    const spans: Span[] = [];
+    for (const match of folded.matchAll(folded.search(exact) >= 0 ? exact : unfinished())) {
+      if (spans.push(unfold(text, [match.index, match.index + match[0].length])) === most) break;
+    }
+    return spans;
+  }
+
+  const highlight = (text: string): Highlighted => ({ text, spans: spansIn(text, 8) });
+
+  /** A line's worth of the text, from a little before its first match. */
+  function snippet(text: string): Highlighted {
+    const [start = 0, end = 0] = spansIn(text, 1)[0] ?? [];
+    const lineStart = text.lastIndexOf('\n', start) + 1;
+    const from =
+      start - lineStart > BEFORE
+        ? edgeNear(text, start - BEFORE, start)
+        : Math.min(lineStart, start);
+    const to = edgeNear(text, Math.max(end, from + SNIPPET), Infinity);
+    const cut = text.slice(from, to).replaceAll('\n', ' ').trim();
+    return highlight(`${from > lineStart ? '…' : ''}${cut}${to < text.length ? '…' : ''}`);
+  }
+
+  return { first: (text: string): Span | undefined => spansIn(text, 1)[0], highlight, snippet };
+}
+
+function patternOf(forms: Unit[][]): RegExp {
+  const source = (unit: Unit) =>
+    typeof unit === 'string' ? escapeRegExp(unit) : `[${syllablesFrom(unit.keys).join('')}]`;
+  const longestFirst = [...forms].sort((a, b) => b.length - a.length);
+  return new RegExp(longestFirst.map((units) => units.map(source).join('')).join('|') || '[]', 'g');
+}
+
+/** A place at or after `at` to cut a text: after a nearby space, and never inside an emoji. */
+function edgeNear(text: string, at: number, limit: number): number {
+  const ahead = text.slice(at, Math.min(limit, at + 32));
+  const space = ahead.slice(0, 10).indexOf(' ');
+  if (space >= 0) return at + space + 1;
+  return at + JOINS_PREVIOUS.exec(ahead)![0].length;
+}

@@ -1,0 +1,58 @@
+// Turns folded text into one token a character for FTS5's `ascii` tokenizer, so that a phrase
+// query finds any substring, in any script.
+import { isSyllable, keystrokes } from './hangul';
+import type { Term, Unit } from './query';
+
+const [A, Z] = [97, 122];
+const SYLLABLE = 'k';
+const LETTER = 'e';
+const PRIVATE_USE = 0xe000;
+
+const singles: (string | undefined)[] = Array.from({ length: 0x10000 });
+/** A letter's token holds the next letter too: single letters are too common to search quickly. */
+const pairs: (string | undefined)[] = Array.from({ length: 0x4000 });
+
+function tokenOf(code: number): string {
+  const character = String.fromCharCode(code);
+  if (isSyllable(character)) return SYLLABLE + keystrokes(character);
+  if (code >= A && code <= Z) return LETTER + character;
+  // The tokenizer would drop spaces and punctuation, and half a surrogate pair is no UTF-8.
+  if (code < 0x80) return String.fromCharCode(PRIVATE_USE + code);
+  return (code >= 0xd800 && code < PRIVATE_USE + 0x80) || code > 0xfffc ? `x${code}` : character;
+}
+
+function tokensOf(text: string): string[] {
+  const tokens: string[] = [];
+  for (let at = 0, code = text.charCodeAt(0); at < text.length; at++) {
+    const next = text.charCodeAt(at + 1);
+    tokens.push(
+      code >= A && code <= Z && next >= A && next <= Z
+        ? (pairs[(code << 7) | next] ??= LETTER + String.fromCharCode(code, next))
+        : (singles[code] ??= tokenOf(code)),
+    );
+    code = next;
+  }
+  return tokens;
+}
+
+export function tokenize(folded: string): string {
+  return tokensOf(folded).join(' ');
+}
+
+/** An FTS5 query for pages that hold every term. Tokens have no quotes, so a term is never syntax. */
+export function ftsQuery(terms: Term[], unfinished: boolean): string {
+  const formsOf = (term: Term) => (unfinished ? [term.exact, ...term.unfinished] : [term.exact]);
+  return terms.map((term) => `(${formsOf(term).map(phrase).join(' OR ')})`).join(' AND ');
+}
+
+function phrase(units: Unit[]): string {
+  const text = units.map((unit) => (typeof unit === 'string' ? unit : ' ')).join('');
+  const parts = tokensOf(text).map((token, at) => {
+    const unit = units[at]!;
+    return typeof unit === 'string' ? `"${token}"` : `"${SYLLABLE}${unit.keys}"*`;
+  });
+  // What follows a last letter is unknown: the token before it already has it, or it is a prefix.
+  if (/[a-z]{2}$/.test(text)) parts.pop();
+  else if (/[a-z]$/.test(text)) parts.push(`${parts.pop()}*`);
+  return parts.join(' + ');
+}

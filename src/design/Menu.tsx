@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { space, TARGET } from './theme';
+import { Touch } from './Touch';
+
+export interface MenuItem {
+  label: string;
+  icon?: IconName;
+  picture?: ReactNode;
+  /** Given for a choice among several. */
+  chosen?: boolean;
+  destructive?: boolean;
+  run(): unknown;
+}
+
+export function Menu({ items, onPick }: { items: MenuItem[]; onPick(item: MenuItem): void }) {
+  return (
+    <View style={styles.menu}>
+      {items.map((item, index) => {
+        const tone = item.destructive ? 'ribbon' : 'ink';
+        const choice =
+          item.chosen !== undefined && ({ role: 'radio', 'aria-checked': item.chosen } as const);
+        return (
+          <Touch key={index} {...choice} onPress={() => onPick(item)} style={styles.item}>
+            {item.icon ? <Icon name={item.icon} size={20} tone={tone} /> : item.picture}
+            <Text tone={tone} style={styles.label}>
+              {item.label}
+            </Text>
+            {item.chosen && <Icon name="check" size={20} tone="ribbon" />}
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { marginHorizontal: -space.m },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.l,
+    minHeight: TARGET,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    borderRadius: 12,
+  },
+  label: { flex: 1 },
+});

@@ -1,0 +1,118 @@
+import { chunk, range } from 'es-toolkit';
+import { getCalendars } from 'expo-localization';
+import { StyleSheet, View } from 'react-native';
+import { useWords } from '@/i18n';
+import { today } from '@/i18n/dates';
+import { IconButton } from './Button';
+import { Text } from './Text';
+import { TARGET, useColors } from './theme';
+import { Touch } from './Touch';
+
+interface Props {
+  /** `YYYY-MM`. */
+  month: string;
+  chosen: string;
+  /** For a day, the colours of its dots and what a screen reader says of them. */
+  marksOf?(day: string): { colors: string[]; label: string } | undefined;
+  onMonth(month: string): void;
+  onDay(day: string): void;
+}
+
+export function MonthGrid({ month, chosen, marksOf, onMonth, onDay }: Props) {
+  const { t, dates } = useWords();
+  const colors = useColors();
+  const weekStart = (getCalendars()[0]?.firstWeekday ?? 1) - 1;
+  const step = (months: number) => () => onMonth(dayOf(month, months, 1).toISOString().slice(0, 7));
+  const lead = (dayOf(month, 0, 1).getUTCDay() - weekStart + 7) % 7;
+  const length = dayOf(month, 1, 0).getUTCDate();
+
+  function cell(number: number) {
+    if (number < 1 || number > length) return <View key={number} style={styles.cell} />;
+    const day = `${month}-${String(number).padStart(2, '0')}`;
+    const marks = marksOf?.(day);
+    const isToday = day === today();
+    const ring = day === chosen && { borderColor: colors.ribbon };
+    const label = [dates.full(day), marks?.label].filter(Boolean).join(', ');
+    return (
+      <Touch
+        key={number}
+        role="radio"
+        aria-checked={day === chosen}
+        aria-label={label}
+        onPress={() => onDay(day)}
+        style={[styles.cell, ring]}
+      >
+        <Text
+          variant={isToday ? 'rowTitle' : 'body'}
+          tone={isToday ? 'ribbon' : 'ink'}
+          maxFontSizeMultiplier={1.4}
+        >
+          {number}
+        </Text>
+        <View style={styles.dots}>
+          {marks?.colors.slice(0, 4).map((color) => (
+            <View
+              key={color}
+              style={[styles.dot, { backgroundColor: color, borderColor: colors.muted }]}
+            />
+          ))}
+        </View>
+      </Touch>
+    );
+  }
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <IconButton
+          icon="chevronsLeft"
+          tone="muted"
+          label={t('previousYear')}
+          onPress={step(-12)}
+        />
+        <IconButton icon="chevronLeft" label={t('previousMonth')} onPress={step(-1)} />
+        <Text variant="rowTitle" aria-live="polite" style={styles.centred}>
+          {dates.month(month)}
+        </Text>
+        <IconButton icon="chevronRight" label={t('nextMonth')} onPress={step(1)} />
+        <IconButton icon="chevronsRight" tone="muted" label={t('nextYear')} onPress={step(12)} />
+      </View>
+      <View aria-hidden style={styles.row}>
+        {range(7).map((index) => (
+          <Text key={index} variant="caption" tone="muted" style={styles.centred}>
+            {dates.weekday((weekStart + index) % 7)}
+          </Text>
+        ))}
+      </View>
+      {/* Always six weeks, so that the arrows stay under the finger from month to month. */}
+      {chunk(range(1 - lead, 43 - lead), 7).map((week) => (
+        <View key={week[0]} style={styles.row}>
+          {week.map(cell)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function dayOf(month: string, monthsLater: number, day: number): Date {
+  const date = new Date(`${month}-01T00:00:00Z`);
+  date.setUTCMonth(date.getUTCMonth() + monthsLater, day);
+  return date;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  centred: { flex: 1, textAlign: 'center' },
+  cell: {
+    flex: 1,
+    height: TARGET,
+    paddingTop: 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 12,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+  },
+  dots: { flexDirection: 'row', gap: 2, height: 7 },
+  dot: { width: 7, height: 7, borderRadius: 4, borderWidth: 0.5 },
+});

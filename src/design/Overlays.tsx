@@ -1,0 +1,68 @@
+// Sheets are drawn in the app's own root view, not as native modals: iOS cannot show one of those
+// while another closes, and nothing could cover them in the app switcher.
+import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { onDismissKey, outOfReach, takeFocus } from './host';
+import { createStore, useStore } from './store';
+import { Toast, type ToastMessage } from './Toast';
+
+export type Close<T> = (result?: T) => void;
+
+interface Layer {
+  id: number;
+  content: ReactNode;
+  close(): void;
+  /** Only its own controls close it. */
+  firm: boolean;
+}
+
+export type Overlays = ReturnType<typeof createOverlays>;
+
+function createOverlays() {
+  const layers = createStore<Layer[]>([]);
+  const toast = createStore<ToastMessage | null>(null);
+  let lastId = 0;
+
+  /** Shows something over the app, and resolves with what it is closed with. */
+  function open<T = never>(render: (close: Close<T>) => ReactNode, firm = false) {
+    return new Promise<T | undefined>((resolve) => {
+      const id = ++lastId;
+      const returnFocus = takeFocus();
+      const close: Close<T> = (result) => {
+        layers.set(layers.get().filter((layer) => layer.id !== id));
+        returnFocus();
+        resolve(result);
+      };
+      layers.set([...layers.get(), { id, content: render(close), close: () => close(), firm }]);
+    });
+  }
+
+  const dismissAll = () => layers.get().forEach((layer) => layer.firm || layer.close());
+  return { layers, toast, open, dismissAll };
+}
+
+const OverlaysContext = createContext<Overlays>(null!);
+export const useOverlays = () => useContext(OverlaysContext);
+
+export function OverlayHost({ children }: { children: ReactNode }) {
+  const [overlays] = useState(createOverlays);
+  const layers = useStore(overlays.layers);
+  const top = layers.at(-1);
+  useEffect(() => top && onDismissKey(() => top.firm || top.close()), [top]);
+
+  return (
+    <OverlaysContext value={overlays}>
+      <View role="main" style={styles.app} {...outOfReach(top !== undefined)}>
+        {children}
+      </View>
+      {layers.map((layer) => (
+        <View key={layer.id} style={StyleSheet.absoluteFill} {...outOfReach(layer !== top)}>
+          {layer.content}
+        </View>
+      ))}
+      <Toast store={overlays.toast} />
+    </OverlaysContext>
+  );
+}
+
+const styles = StyleSheet.create({ app: { flex: 1 } });

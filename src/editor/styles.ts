@@ -1,0 +1,74 @@
+import { TEXT_COLUMN } from '@/design/theme';
+import { SERIF_STACK } from '@/design/webFonts';
+
+const mask = (path: string) =>
+  `url("data:image/svg+xml,<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24' fill='none' stroke='black' stroke-width='2.2' stroke-linecap='round' stroke-linejoin='round'><path d='${path}'/></svg>") center / 18px no-repeat`;
+
+/** In a browser this shares the app's document, so every rule is under `.page`. */
+export const CSS = `
+.page { position: absolute; inset: 0; display: flex; flex-direction: column; overflow: hidden auto;
+  padding: 0 max(var(--margin), (100% - ${TEXT_COLUMN}px) / 2); background: var(--page); color: var(--ink);
+  font: calc(17px * var(--scale)) / 1.6 ${SERIF_STACK}; line-break: strict; word-break: normal;
+  overflow-wrap: anywhere; -webkit-text-size-adjust: none; -webkit-tap-highlight-color: transparent; }
+.page:not(:lang(en)) { line-height: 1.76; }
+.page:lang(ko) { word-break: keep-all; }
+.page * { box-sizing: border-box; }
+.page ::selection { background: color-mix(in srgb, var(--ribbon) 25%, transparent); }
+.page button { padding: 0; border: 0; border-radius: 12px; background: none; color: var(--muted);
+  font: calc(13px * var(--scale)) system-ui, sans-serif; cursor: pointer; }
+.page button:active { opacity: 0.6; }
+.page button:disabled { cursor: default; }
+
+.page .head { display: flex; flex: none; margin-right: -14px; }
+.page .head button { min-width: 48px; min-height: 48px; }
+.page .date { margin-right: auto; text-align: left; }
+.page .turn::before { content: ''; display: block; height: 24px; background: currentColor; }
+.page .turn:disabled { opacity: 0.3; }
+.page .previous::before { mask: ${mask('M19 12H5l7 7M5 12l7-7')}; }
+.page .next::before { mask: ${mask('M5 12h14l-7 7M19 12l-7-7')}; }
+
+.page .title { display: grid; flex: none; margin-bottom: 10px; }
+.page .title::after { content: attr(data-text) ' '; visibility: hidden; }
+.page .title::after, .page textarea { grid-area: 1 / 1; width: 100%; margin: 0; padding: 0; border: 0;
+  outline: 0; overflow: hidden; resize: none; white-space: pre-wrap; word-break: inherit;
+  overflow-wrap: anywhere; background: none; color: inherit; font: 600 1.53em / 1.3 ${SERIF_STACK}; }
+.page textarea::placeholder, .page .is-editor-empty:first-child::before { color: var(--muted); opacity: 1; }
+.page .is-editor-empty:first-child:only-child::before { content: attr(data-placeholder); float: left; height: 0; pointer-events: none; }
+
+.page .body { display: flex; flex: 1 0 auto; }
+.page .tiptap { position: relative; flex: 1; min-width: 0; padding-bottom: 96px; outline: 0; white-space: pre-wrap; caret-color: var(--ribbon); }
+.page .tiptap > * { margin: 0 0 0.6em; }
+.page li p { margin: 0 0 0.2em; }
+.page strong { font-weight: 600; }
+.page .tiptap :is(h1, h2, h3, h4, h5, h6) { margin: 0.9em 0 0.35em; font-size: 1.06em; font-weight: 600; line-height: 1.35; }
+.page .tiptap :is(h1, h2) { font-size: 1.18em; }
+.page :is(ul, ol) { padding-left: 1.5em; }
+.page li::marker { color: var(--muted); }
+.page a { color: var(--ribbon); cursor: pointer; }
+.page mark { border-radius: 2px; background: var(--highlight); color: inherit; }
+.page blockquote { padding-left: 1em; border-left: 3px solid var(--line); color: var(--muted); }
+.page code { font: 0.88em ui-monospace, monospace; }
+.page pre { padding: 12px; border-radius: 8px; background: var(--desk); white-space: pre-wrap; }
+.page .tiptap hr { margin: 1.4em 30%; border: 0; border-top: 1px solid var(--muted); }
+
+.page [data-type='taskList'] { padding: 0; list-style: none; }
+.page [data-type='taskList'] > li { display: flex; }
+.page [data-type='taskList'] > li > div { flex: 1; min-width: 0; padding: 4px 0; }
+.page [data-checked='true'] > div > p { color: var(--muted); }
+.page li > label { display: flex; align-items: center; height: calc(1.6em + 20px); margin: -6px 0 -6px -14px; padding: 0 12px 0 14px; cursor: pointer; user-select: none; }
+.page li input { width: 20px; height: 20px; margin: 0; border: 1.5px solid var(--muted); border-radius: 5px; appearance: none; cursor: pointer; }
+.page li input:checked { border-color: var(--ribbon); background: var(--ribbon); }
+.page li input:checked::before { content: ''; display: block; height: 100%; background: var(--onRibbon); mask: ${mask('M18 8l-8 8-4-4')}; }
+
+.page .tiptap figure { position: relative; margin: 0.8em 0; border-radius: 8px; }
+.page .photo { display: block; width: 100%; overflow: hidden; border-radius: 8px; }
+.page .photo:not(:has(img)) { aspect-ratio: 3 / 2; background: var(--desk); }
+.page .photo img { display: block; max-width: 100%; height: auto; margin: auto; border-radius: 8px; }
+.page .photo { min-height: 48px; }
+.page .more { position: absolute; top: 0; right: 0; width: 48px; height: 48px; color: white;
+  background: radial-gradient(circle, rgb(0 0 0 / 0.5) 15px, transparent 16px); }
+.page .more::before { content: ''; display: block; height: 100%; background: currentColor; mask: ${mask('M4 12h1M11.500 12h1M19 12h1')}; }
+.page .ProseMirror-selectednode { outline: 3px solid var(--ribbon); }
+.page .ProseMirror-gapcursor { position: absolute; width: 20px; border-top: 1px solid var(--ribbon); }
+.page img.ProseMirror-separator { display: inline; width: 0; height: 0; }
+`;

@@ -1,0 +1,43 @@
+import { memoize } from 'es-toolkit';
+
+const STYLES = {
+  full: { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' },
+  dayAndYear: { year: 'numeric', month: 'short', day: 'numeric' },
+  day: { month: 'short', day: 'numeric' },
+  month: { year: 'numeric', month: 'long' },
+  year: { year: 'numeric' },
+  weekday: { weekday: 'narrow' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type Dates = ReturnType<typeof createDates>;
+
+export function today(): string {
+  const now = new Date();
+  return new Date(now.getTime() - now.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
+}
+
+/** Calendar days are spelled as in UTC, so that no time zone can shift one. */
+export function createDates(locale: string) {
+  const formatter = memoize(
+    (style: keyof typeof STYLES) =>
+      new Intl.DateTimeFormat(locale, { ...STYLES[style], timeZone: 'UTC', calendar: 'gregory' }),
+  );
+  const format = (style: keyof typeof STYLES, day: string) =>
+    formatter(style).format(new Date(`${day}T12:00:00Z`));
+
+  return {
+    full: (day: string) => format('full', day),
+    /** With the year only if it is not this one. */
+    short: (day: string) => format(day.startsWith(today().slice(0, 4)) ? 'day' : 'dayAndYear', day),
+    month: (month: string) => format('month', `${month}-01`),
+    year: (year: string) => format('year', `${year}-01-01`),
+    /** 0 is Sunday. */
+    weekday: (index: number) => format('weekday', `2023-01-0${index + 1}`),
+    moment: (time: number) =>
+      new Date(time).toLocaleString(locale, {
+        ...STYLES.dayAndYear,
+        hour: 'numeric',
+        minute: '2-digit',
+      }),
+  };
+}

@@ -1,0 +1,36 @@
+// Hermes has no `Intl.PluralRules`.
+import 'intl-pluralrules';
+import { mapValues } from 'es-toolkit';
+import { createInstance } from 'i18next';
+import { createContext, useContext } from 'react';
+import { createDates, type Dates } from './dates';
+import { LANGUAGES, type Language } from './language';
+import { MESSAGES } from './messages';
+
+type Singular<Key> = Key extends `${infer Base}_${'one' | 'other'}` ? Base : Key;
+export type MessageKey = Singular<keyof typeof MESSAGES>;
+export type Translate = (key: MessageKey, values?: Record<string, string | number>) => string;
+
+export interface Words {
+  t: Translate;
+  dates: Dates;
+  language: Language;
+}
+
+export function createWords(language: Language, locale: string): Words {
+  const translation = mapValues(MESSAGES, (texts) => texts[LANGUAGES.indexOf(language)]);
+  const i18next = createInstance({
+    lng: language,
+    resources: { [language]: { translation } },
+    initAsync: false,
+    keySeparator: false,
+    // Messages become text nodes, never markup.
+    interpolation: { escapeValue: false },
+  });
+  void i18next.init();
+  const t: Translate = (key, values) => i18next.t(key, { ...values });
+  return { t, dates: createDates(locale), language };
+}
+
+export const WordsContext = createContext<Words>(null!);
+export const useWords = () => useContext(WordsContext);

@@ -1,0 +1,28 @@
+import { messages } from '../language';
+
+export const search = messages({
+  search: ['Search', '검색', '検索', '搜尋'],
+  recentPages: ['Recent pages', '최근 페이지', '最近のページ', '最近的頁面'],
+  noMatch: [
+    'No pages match',
+    '일치하는 페이지가 없습니다',
+    '一致するページはありません',
+    '沒有符合的頁面',
+  ],
+  noMatchBody: [
+    'Try fewer or shorter words.',
+    '더 적거나 짧은 낱말로 찾아보세요.',
+    '語を減らすか、短くしてみてください。',
+    '試試較少或較短的字詞。',
+  ],
+  narrowSearch: ['Search in', '검색 범위', '検索する範囲', '搜尋範圍'],
+  allBooks: ['All books', '모든 책', 'すべての本', '所有書本'],
+  allYears: ['All years', '모든 연도', 'すべての年', '所有年份'],
+  queryLimit: [
+    'A search can be up to {{max}} characters long.',
+    '검색어는 {{max}}자까지 입력할 수 있습니다.',
+    '検索できるのは{{max}}文字までです。',
+    '搜尋內容最多 {{max}} 個字。',
+  ],
+  indexing: ['Preparing search', '검색 준비 중', '検索を準備中', '正在準備搜尋'],
+});

@@ -1,0 +1,3 @@
+import { webCrypto } from './standard';
+
+export const crypto = webCrypto();

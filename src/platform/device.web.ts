@@ -1,0 +1,27 @@
+import type { Device } from '@/screens/device';
+import { codec } from './codec';
+import { photoPicker } from './photoPicker';
+import { download } from './web/blob';
+
+export const device: Device = {
+  photoPicker,
+  showJpeg(bytes) {
+    const uri = URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' }));
+    return { uri, release: () => URL.revokeObjectURL(uri) };
+  },
+  fromBase64: codec.fromBase64,
+  share: async ({ name, mime, bytes }) => download(new Blob([bytes], { type: mime }), name),
+
+  guardExit(hasUnsavedWork) {
+    const ask = (event: Event) => {
+      if (hasUnsavedWork()) event.preventDefault();
+    };
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  },
+};
+
+if (!__DEV__) {
+  // After the launch, so that fetching every chunk does not slow it.
+  setTimeout(() => navigator.serviceWorker?.register('/offline.js').catch(console.error), 1000);
+}

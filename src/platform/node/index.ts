@@ -1,0 +1,29 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import type { Codec, Ports } from '@/core/ports';
+import { clock } from '../clock';
+import { checkBase64, utf8, webCrypto } from '../standard';
+import { folderFiles } from './files';
+import { images } from './images';
+import { openSql } from './sql';
+
+export const codec: Codec = {
+  ...utf8,
+  toBase64: (bytes) => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length).toString('base64'),
+  fromBase64: (text) => checkBase64(text, Buffer.from(text, 'base64')),
+};
+
+/** The ports of a library in a folder, which is made if it is missing. */
+export function nodePorts(folder: string): Ports {
+  mkdirSync(folder, { recursive: true, mode: 0o700 });
+  return {
+    sql: openSql(join(folder, 'journal.db')),
+    files: folderFiles(folder),
+    cache: folderFiles(join(folder, 'cache')),
+    images,
+    crypto: webCrypto(),
+    codec,
+    clock,
+    report: (error) => console.error(error),
+  };
+}

@@ -1,0 +1,17 @@
+import { DatabaseSync, type StatementSync } from 'node:sqlite';
+import type { Sql, SqlValue } from '@/core/ports';
+
+const CACHED_STATEMENTS = 200;
+
+export function openSql(path: string): Sql {
+  const database = new DatabaseSync(path, { timeout: 5000 });
+  const statements = new Map<string, StatementSync>();
+  return {
+    async query(sql, params) {
+      if (statements.size > CACHED_STATEMENTS) statements.clear();
+      if (!statements.has(sql)) statements.set(sql, database.prepare(sql));
+      return statements.get(sql)!.all(...params) as Record<string, SqlValue>[];
+    },
+    close: async () => database.close(),
+  };
+}

@@ -1,0 +1,49 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import * as ImagePicker from 'expo-image-picker';
+import type { PhotoPicker, Picked } from '@/screens/device';
+import { removeIfThere } from './files';
+import { withSystemScreen } from './systemScreens';
+
+/** Names the page that a picker is open for, in case Android ends the app meanwhile. */
+const target = () => new File(Paths.cache, 'picking-for');
+
+function picked({ canceled, assets }: ImagePicker.ImagePickerResult): Picked {
+  if (canceled) return { outcome: 'cancelled' };
+  return {
+    outcome: 'picked',
+    images: assets.map(({ uri }) => ({ uri })),
+    release: async () => assets.forEach(({ uri }) => removeIfThere(new File(uri))),
+  };
+}
+
+export const photoPicker: PhotoPicker = {
+  pick: ({ from, pageId, limit }) =>
+    withSystemScreen(async () => {
+      if (from === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+        return { outcome: 'denied' };
+      }
+      target().create({ overwrite: true });
+      await target().write(pageId);
+      const launch =
+        from === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
+      const several = { allowsMultipleSelection: true, orderedSelection: true };
+      try {
+        return picked(await launch({ mediaTypes: ['images'], selectionLimit: limit, ...several }));
+      } finally {
+        removeIfThere(target());
+      }
+    }),
+
+  async recover() {
+    const pageId = target().exists ? await target().text() : null;
+    const pending = await ImagePicker.getPendingResultAsync();
+    removeIfThere(target());
+    const photos = pending && 'canceled' in pending ? picked(pending) : null;
+    if (pageId && photos?.outcome === 'picked') return { ...photos, pageId };
+    // Copies that a kill left behind may carry a location, or show a page that is locked by now.
+    for (const name of ['ImagePicker', 'DocumentPicker', 'ImageManipulator', 'shared']) {
+      removeIfThere(new Directory(Paths.cache, name));
+    }
+    return null;
+  },
+};

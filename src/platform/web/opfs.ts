@@ -1,0 +1,69 @@
+import type { Files } from '@/core/ports';
+import { blobSource } from './blob';
+
+function ifMissing<T>(fallback: T) {
+  return (error: DOMException) => {
+    if (error.name === 'NotFoundError') return fallback;
+    throw error;
+  };
+}
+
+async function folderAt(path: string, create = false): Promise<FileSystemDirectoryHandle> {
+  let folder = await navigator.storage.getDirectory();
+  for (const name of path.split('/').filter(Boolean)) {
+    folder = await folder.getDirectoryHandle(name, { create });
+  }
+  return folder;
+}
+
+async function locate(path: string, create = false) {
+  const cut = path.lastIndexOf('/');
+  return { folder: await folderAt(path.slice(0, cut), create), name: path.slice(cut + 1) };
+}
+
+export async function fileAt(path: string): Promise<File> {
+  const { folder, name } = await locate(path);
+  return (await folder.getFileHandle(name)).getFile();
+}
+
+/** A folder of the origin's private file system. */
+export function opfsFiles(root: string): Files {
+  const existing = (path: string) => fileAt(`${root}/${path}`).catch(ifMissing(null));
+
+  async function writable(path: string) {
+    const { folder, name } = await locate(`${root}/${path}`, true);
+    return (await folder.getFileHandle(name, { create: true })).createWritable();
+  }
+
+  return {
+    async read(path) {
+      const file = await existing(path);
+      return file && new Uint8Array(await file.arrayBuffer());
+    },
+    async write(path, bytes) {
+      const stream = await writable(path);
+      await stream.write(bytes);
+      await stream.close();
+    },
+    remove: (path) =>
+      locate(`${root}/${path}`)
+        .then(({ folder, name }) => folder.removeEntry(name, { recursive: true }))
+        .catch(ifMissing(undefined)),
+    async list(path) {
+      const folder = await folderAt(`${root}/${path}`).catch(ifMissing(null));
+      return folder ? Array.fromAsync(folder.keys()) : [];
+    },
+    async create(path) {
+      const stream = await writable(path);
+      return { write: (bytes) => stream.write(bytes), close: () => stream.close() };
+    },
+    async open(path) {
+      const file = await existing(path);
+      return file && blobSource(file);
+    },
+    async freeSpace() {
+      const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+      return quota - usage;
+    },
+  };
+}

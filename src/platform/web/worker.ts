@@ -1,0 +1,56 @@
+// The browser's SQLite. It is bundled apart from the app, because Metro cannot bundle sqlite-wasm.
+import type { PreparedStatement } from '@sqlite.org/sqlite-wasm';
+import type { SqlValue } from '@/core/ports';
+import { DATABASE, openPool } from './sqlite';
+
+export interface Request {
+  id: number;
+  /** Null closes the database. */
+  sql: string | null;
+  params: readonly SqlValue[];
+}
+
+export type Response = { id: number } & ({ rows: Record<string, SqlValue>[] } | { error: string });
+
+const CACHED_STATEMENTS = 200;
+const statements = new Map<string, PreparedStatement>();
+
+const opened = openPool().then((pool) => {
+  const database = new pool.OpfsSAHPoolDb(DATABASE);
+  // Without shared memory, WAL needs this. No other connection exists anyway.
+  database.exec('pragma locking_mode = exclusive');
+  return database;
+});
+
+async function run({ sql, params }: Request): Promise<Record<string, SqlValue>[]> {
+  const database = await opened;
+  if (sql === null) {
+    database.close();
+    return [];
+  }
+  if (statements.size > CACHED_STATEMENTS) {
+    statements.forEach((statement) => statement.finalize());
+    statements.clear();
+  }
+  if (!statements.has(sql)) statements.set(sql, database.prepare(sql));
+  const statement = statements.get(sql)!;
+  const rows = [];
+  try {
+    if (params.length > 0) statement.bind([...params]);
+    while (statement.step()) rows.push(statement.get({}) as Record<string, SqlValue>);
+    statement.reset(true);
+  } catch (error) {
+    statements.delete(sql);
+    statement.finalize();
+    throw error;
+  }
+  return rows;
+}
+
+self.addEventListener('message', ({ data }: MessageEvent<Request>) => {
+  const answer = (response: Response) => self.postMessage(response);
+  run(data).then(
+    (rows) => answer({ id: data.id, rows }),
+    (error: unknown) => answer({ id: data.id, error: String(error) }),
+  );
+});

@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import { useRef, useState } from 'react';
+import type { Book } from '@/core';
+import { Button, FloatingButton, IconButton } from '@/design/Button';
+import { useLayout } from '@/design/layout';
+import { EmptyState, Screen, ScreenTitle, TopBar } from '@/design/Screen';
+import { useStore } from '@/design/store';
+import { useWords } from '@/i18n';
+import { useApp, useLive } from '../shared/app';
+import { BackButton } from '../shared/navigation';
+import { oneOf } from '../shared/places';
+import { titleOf } from '../shared/titles';
+import { useShelfActions } from '../shared/useShelfActions';
+import { PageList, type PageListHandle } from './PageList';
+import { RibbonTabs } from './RibbonTabs';
+import { SelectionBar, type Selection } from './SelectionBar';
+import { useBookMenu } from './useBookMenu';
+
+export function BookPane({ book, canGoBack }: { book: Book; canGoBack?: boolean }) {
+  const { journal, places } = useApp();
+  const { t } = useWords();
+  const { twoPages, cards } = useLayout();
+  const actions = useShelfActions();
+  const list = useRef<PageListHandle>(null);
+  const bookmarks = useLive(journal.library.bookmarks(book.id));
+  const bookmark = oneOf(bookmarks, useStore(places.current).bookmarkIds[book.id]);
+  const outline = useLive(bookmark && journal.pages.outline(bookmark.id));
+  const [chosen, setChosen] = useState<Selection | null>(null);
+  const selection = chosen?.bookmarkId === bookmark?.id ? chosen : null;
+  const openMenu = useBookMenu({
+    book,
+    bookmark,
+    outline,
+    onSelect: (bookmarkId) => setChosen({ bookmarkId, ids: new Set() }),
+    onJump: (year) => list.current?.jumpTo(year),
+  });
+  const title = titleOf(t, 'book', book);
+
+  return (
+    <Screen ground={cards ? 'desk' : 'page'}>
+      {selection ? (
+        <SelectionBar selection={selection} total={outline?.total ?? 0} onChange={setChosen} />
+      ) : (
+        <TopBar start={canGoBack && <BackButton />}>
+          {!twoPages && (
+            <IconButton icon="search" label={t('search')} onPress={() => router.push('/search')} />
+          )}
+          <IconButton icon="ellipsis" label={t('bookMenu')} onPress={openMenu} />
+        </TopBar>
+      )}
+      <ScreenTitle>{title}</ScreenTitle>
+      {bookmarks && bookmark && <RibbonTabs book={book} bookmarks={bookmarks} current={bookmark} />}
+      {bookmarks?.length === 0 && (
+        <EmptyState icon="bookmark" title={t('noBookmarks')} body={t('noBookmarksBody')}>
+          <Button filled label={t('addABookmark')} onPress={() => actions.addBookmark(book.id)} />
+        </EmptyState>
+      )}
+      {outline?.total === 0 && (
+        <EmptyState icon="fileText" title={t('noPages')} body={t('noPagesBody')} />
+      )}
+      {bookmark && outline && outline.total > 0 && (
+        <PageList
+          key={bookmark.id}
+          ref={list}
+          bookmarkId={bookmark.id}
+          outline={outline}
+          selection={selection}
+          onSelection={setChosen}
+        />
+      )}
+      {bookmark && !twoPages && !selection && (
+        <FloatingButton
+          icon="pencil"
+          label={t('newPage')}
+          onPress={() => actions.addPage(bookmark.id)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,103 @@
+import { useCallback, useSyncExternalStore } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PageRow } from '@/core';
+import { IconButton } from '@/design/Button';
+import { Icon } from '@/design/Icon';
+import { Text } from '@/design/Text';
+import { space, TARGET, useColors } from '@/design/theme';
+import { Touch } from '@/design/Touch';
+import { useWords } from '@/i18n';
+import { PageSummary } from '../shared/PageSummary';
+import { Thumbnail } from '../shared/Picture';
+import { titleOf } from '../shared/titles';
+import type { Windows } from './windows';
+
+interface Props {
+  windows: Windows;
+  position: number;
+  /** Its column as a card; null as a row. */
+  card: 'left' | 'right' | null;
+  /** Given while pages are being selected. */
+  selected: Set<string> | undefined;
+  onPress(page: PageRow): void;
+  onMenu(page: PageRow, position: number): void;
+}
+
+export function PageCell({ windows, position, card, selected, onPress, onMenu }: Props) {
+  const { t, dates } = useWords();
+  const colors = useColors();
+  const number = windows.numberOf(position);
+  const subscribe = useCallback(
+    (listener: () => void) => windows.subscribe(number, listener),
+    [windows, number],
+  );
+  const page = useSyncExternalStore(subscribe, () => windows.rowAt(position));
+  const frame = [
+    card ? [styles.card, styles[card], { backgroundColor: colors.page }] : styles.row,
+    { borderColor: colors.line },
+  ];
+  if (!page) return <View style={frame} />;
+
+  const title = titleOf(t, 'page', page);
+  const date = [dates.short(page.entryDate), page.conflicted && t('editedTwice')]
+    .filter(Boolean)
+    .join(' · ');
+  const label = [title, page.pinned && t('pinned'), page.locked ? t('locked') : page.excerpt, date];
+  const checked = selected?.has(page.id);
+  const photo = page.coverPhotoId && (
+    <Thumbnail id={page.coverPhotoId} style={card ? styles.banner : styles.thumbnail} />
+  );
+
+  return (
+    <View style={frame}>
+      <Touch
+        testID="page"
+        aria-label={label.filter(Boolean).join(', ')}
+        {...(selected && { role: 'checkbox', 'aria-checked': checked })}
+        onPress={() => onPress(page)}
+        style={card ? styles.fill : styles.rowTouch}
+      >
+        {card && photo}
+        <View style={[styles.words, card && styles.cardWords]}>
+          <PageSummary page={page} lines={card && !photo ? 6 : 1} />
+          <Text variant="caption" tone="muted" numberOfLines={1} style={card && styles.foot}>
+            {date}
+          </Text>
+        </View>
+        {!card && photo}
+      </Touch>
+      <View
+        pointerEvents={selected ? 'none' : 'auto'}
+        style={[styles.end, card ? styles.cardEnd : styles.rowEnd]}
+      >
+        {selected ? (
+          <Icon name={checked ? 'circleCheck' : 'circle'} tone={checked ? 'ribbon' : 'muted'} />
+        ) : (
+          <IconButton
+            icon="ellipsis"
+            tone="muted"
+            label={t('moreFor', { title })}
+            onPress={() => onMenu(page, position)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flex: 1, borderBottomWidth: 1 },
+  rowTouch: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.m, paddingRight: 40 },
+  words: { flex: 1, gap: 2 },
+  thumbnail: { width: 56, height: 56, borderRadius: 8 },
+  card: { flex: 1, marginVertical: space.s, borderWidth: 1, borderRadius: 14, overflow: 'hidden' },
+  left: { marginRight: space.s },
+  right: { marginLeft: space.s },
+  cardWords: { padding: space.m, paddingHorizontal: space.l },
+  banner: { height: 120 },
+  foot: { marginTop: 'auto' },
+  end: { position: 'absolute', width: TARGET, alignItems: 'center', justifyContent: 'center' },
+  rowEnd: { top: 0, bottom: 0, right: -space.m },
+  cardEnd: { right: 0, bottom: -space.xs, height: TARGET },
+});

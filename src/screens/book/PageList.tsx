@@ -1,0 +1,139 @@
+import { clamp } from 'es-toolkit';
+import { useIsFocused } from 'expo-router';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type Ref,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Outline, PageRow } from '@/core';
+import { useLayout, useTextHeight } from '@/design/layout';
+import { ReorderList, type ListHandle } from '@/design/ReorderList';
+import { Text } from '@/design/Text';
+import { space } from '@/design/theme';
+import { useWords } from '@/i18n';
+import { useApp } from '../shared/app';
+import { useDialogs } from '../shared/dialogs';
+import { openPage } from '../shared/navigation';
+import { titleOf } from '../shared/titles';
+import { useAct } from '../shared/useAct';
+import { groupOf, useItemActions } from '../shared/useItemActions';
+import { layOut } from './cells';
+import { PageCell } from './PageCell';
+import type { Selection } from './SelectionBar';
+import { createWindows } from './windows';
+
+export interface PageListHandle {
+  jumpTo(year: string): void;
+}
+
+interface Props {
+  ref: Ref<PageListHandle>;
+  bookmarkId: string;
+  outline: Outline;
+  selection: Selection | null;
+  onSelection(selection: Selection): void;
+}
+
+export function PageList({ ref, bookmarkId, outline, selection, onSelection }: Props) {
+  const { journal, places } = useApp();
+  const { t, dates } = useWords();
+  const { cards, margin } = useLayout();
+  const { menu } = useDialogs();
+  const actions = useItemActions();
+  const act = useAct();
+  const list = useRef<ListHandle>(null);
+  const [windows] = useState(() => createWindows(journal, bookmarkId));
+  const columns = cards ? 2 : 1;
+  const cells = useMemo(() => layOut(outline, columns), [outline, columns]);
+  const textHeight = useTextHeight();
+  const rowHeight = textHeight('rowTitle', 'excerpt', 'caption') + (cards ? 168 : 32);
+  const headingHeight = textHeight('heading') + 28;
+  const isManual = outline.sort === 'manual';
+  const groupAt = (position: number) => groupOf(position, outline.pinned, outline.total);
+
+  useImperativeHandle(ref, () => ({
+    jumpTo: (year) => list.current?.reveal(cells.indexOfYear(year) ?? 0, 'top'),
+  }));
+
+  const revealLastPage = useEffectEvent(async () => {
+    const id = places.lastPage.get();
+    places.lastPage.set(null);
+    const position = id ? await journal.pages.position(id, bookmarkId) : null;
+    if (position !== null) list.current?.reveal(cells.indexOf(position));
+  });
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) revealLastPage().catch(console.error);
+  }, [isFocused]);
+
+  function press({ id }: PageRow) {
+    if (!selection) return openPage(id);
+    const ids = new Set(selection.ids);
+    if (!ids.delete(id)) ids.add(id);
+    onSelection({ bookmarkId, ids });
+  }
+
+  const openMenu = (page: PageRow, position: number) =>
+    menu(titleOf(t, 'page', page), [
+      actions.pinItem(page),
+      ...(isManual ? actions.shiftItems(page.id, position, groupAt(position)) : []),
+      actions.moveItem(page.id),
+      actions.deleteItem(() => actions.remove([page.id])),
+    ]);
+
+  function renderCell(index: number) {
+    const cell = cells.cellAt(index);
+    if (!cell) return null;
+    if ('position' in cell) {
+      const side = cards ? (index % 2 === 0 ? 'left' : 'right') : null;
+      return (
+        <PageCell
+          windows={windows}
+          position={cell.position}
+          card={side}
+          selected={selection?.ids}
+          onPress={press}
+          onMenu={openMenu}
+        />
+      );
+    }
+    return (
+      <View style={styles.heading}>
+        <Text role="heading" variant="heading" tone="muted" numberOfLines={1}>
+          {dates.month(cell.month)}
+        </Text>
+      </View>
+    );
+  }
+
+  const reordering = {
+    targetFor: (from: number, over: number) => clamp(over, ...groupAt(from)),
+    async onDrop(from: number, to: number) {
+      // A long drag has left the row's window behind.
+      const [page] = await journal.pages.rows(bookmarkId, from, 1).read();
+      if (page) await act(() => journal.library.place(page.id, to));
+    },
+  };
+
+  return (
+    <ReorderList
+      ref={list}
+      count={cells.count}
+      columns={columns}
+      inset={margin}
+      shape={`${rowHeight} ${isManual || JSON.stringify([outline.pinned, outline.months])}`}
+      heightOf={(index) => (cells.isHeading(index) ? headingHeight : rowHeight)}
+      renderItem={renderCell}
+      reordering={isManual && !selection ? reordering : undefined}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flex: 1, justifyContent: 'flex-end', paddingBottom: space.s },
+});

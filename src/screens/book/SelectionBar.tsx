@@ -1,0 +1,65 @@
+import { StyleSheet } from 'react-native';
+import { Button, IconButton } from '@/design/Button';
+import { TopBar } from '@/design/Screen';
+import { Text } from '@/design/Text';
+import { useWords } from '@/i18n';
+import { useJournal } from '../shared/app';
+import { useDialogs } from '../shared/dialogs';
+import { useItemActions } from '../shared/useItemActions';
+
+export interface Selection {
+  bookmarkId: string;
+  ids: Set<string>;
+}
+
+interface Props {
+  selection: Selection;
+  total: number;
+  onChange(selection: Selection | null): void;
+}
+
+export function SelectionBar({ selection: { bookmarkId, ids }, total, onChange }: Props) {
+  const { pages } = useJournal();
+  const { t } = useWords();
+  const { menu } = useDialogs();
+  const actions = useItemActions();
+  const hasAll = ids.size >= total;
+  const count = t('selected', { count: ids.size });
+
+  async function toggleAll() {
+    onChange({ bookmarkId, ids: new Set(hasAll ? [] : await pages.ids(bookmarkId)) });
+  }
+
+  /** Hands the pages over in the list's order, whatever the order they were tapped in. */
+  const withPages = (action: (ids: string[]) => Promise<boolean>) => async () => {
+    if (await action((await pages.ids(bookmarkId)).filter((id) => ids.has(id)))) onChange(null);
+  };
+
+  const openMenu = () =>
+    menu(count, [
+      { label: t('moveTo'), icon: 'folderInput', run: withPages(actions.movePages) },
+      actions.deleteItem(withPages(actions.remove)),
+    ]);
+
+  const start = (
+    <>
+      <IconButton icon="x" label={t('done')} onPress={() => onChange(null)} />
+      <Text variant="rowTitle" aria-live="polite" numberOfLines={1} style={styles.count}>
+        {count}
+      </Text>
+    </>
+  );
+  return (
+    <TopBar start={start}>
+      <Button label={t(hasAll ? 'selectNone' : 'selectAll')} onPress={toggleAll} />
+      <IconButton
+        icon="ellipsis"
+        label={t('moreFor', { title: count })}
+        disabled={ids.size === 0}
+        onPress={openMenu}
+      />
+    </TopBar>
+  );
+}
+
+const styles = StyleSheet.create({ count: { flex: 1 } });

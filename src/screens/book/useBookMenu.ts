@@ -1,0 +1,52 @@
+import { uniq } from 'es-toolkit';
+import type { Book, Bookmark, Outline } from '@/core';
+import { useWords } from '@/i18n';
+import { useJournal } from '../shared/app';
+import { useDialogs } from '../shared/dialogs';
+import { titleOf } from '../shared/titles';
+import { useAct } from '../shared/useAct';
+import { useShelfActions } from '../shared/useShelfActions';
+
+interface Subject {
+  book: Book;
+  bookmark: Bookmark | undefined;
+  outline: Outline | undefined;
+  onSelect(bookmarkId: string): void;
+  onJump(year: string): void;
+}
+
+export function useBookMenu({ book, bookmark, outline, onSelect, onJump }: Subject) {
+  const { library } = useJournal();
+  const { t, dates } = useWords();
+  const { menu } = useDialogs();
+  const { renameItem } = useShelfActions();
+  const act = useAct();
+  const years = uniq(outline?.months.map(({ month }) => month.slice(0, 4)) ?? []);
+
+  const chooseSort = ({ id, sort: current }: Bookmark) =>
+    menu(
+      t('sortPages'),
+      (['manual', 'newest', 'oldest'] as const).map((sort) => ({
+        label: t(sort),
+        chosen: sort === current,
+        run: () => act(() => library.setSort(id, sort)),
+      })),
+    );
+  const chooseYear = () =>
+    menu(
+      t('jumpToYear'),
+      years.map((year) => ({ label: dates.year(year), run: () => onJump(year) })),
+    );
+
+  return () =>
+    menu(titleOf(t, 'book', book), [
+      bookmark && { label: t('sortPages'), icon: 'arrowDownUp', run: () => chooseSort(bookmark) },
+      years.length > 0 && { label: t('jumpToYear'), icon: 'calendar', run: chooseYear },
+      !!bookmark?.pageCount && {
+        label: t('selectPages'),
+        icon: 'circleCheck',
+        run: () => onSelect(bookmark.id),
+      },
+      renameItem('book', book),
+    ]);
+}

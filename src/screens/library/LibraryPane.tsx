@@ -1,0 +1,76 @@
+import { router, usePathname } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { COVERS } from '@/core';
+import { Button, IconButton } from '@/design/Button';
+import { Cover } from '@/design/Cover';
+import { EmptyState, Screen, ScreenTitle, TopBar } from '@/design/Screen';
+import { space } from '@/design/theme';
+import { useWords } from '@/i18n';
+import { useJournal, useLive } from '../shared/app';
+import { useShelfActions } from '../shared/useShelfActions';
+import { Shelf } from './Shelf';
+
+const TOOLS = [
+  { path: '/search', icon: 'search', label: 'search' },
+  { path: '/trash', icon: 'trash', label: 'trash' },
+  { path: '/settings', icon: 'slidersHorizontal', label: 'settings' },
+] as const;
+
+/** The books: a screen of its own, or as a tree, the left-hand page. */
+export function LibraryPane({ tree = false }: { tree?: boolean }) {
+  const { t } = useWords();
+  const books = useLive(useJournal().library.books());
+  const { addBook } = useShelfActions();
+  const pathname = usePathname();
+  // Beside the tree, one tool takes the place of another.
+  const open = TOOLS.some(({ path }) => path === pathname) ? router.replace : router.push;
+
+  return (
+    <Screen ground="desk">
+      <TopBar>
+        {TOOLS.map(({ path, icon, label }) => (
+          <IconButton
+            key={path}
+            icon={icon}
+            label={t(label)}
+            tone={path === pathname ? 'ribbon' : 'ink'}
+            onPress={() => open(path)}
+          />
+        ))}
+      </TopBar>
+      <ScreenTitle>{t('library')}</ScreenTitle>
+      {books?.length === 0 ? (
+        <EmptyState
+          picture={<ThreeBooks />}
+          title={t('emptyLibraryTitle')}
+          body={t('emptyLibraryBody')}
+        >
+          <Button filled label={t('firstBook')} onPress={() => addBook(books)} />
+        </EmptyState>
+      ) : (
+        books && <Shelf books={books} tree={tree} />
+      )}
+    </Screen>
+  );
+}
+
+function ThreeBooks() {
+  return (
+    <View style={styles.books}>
+      <Cover color={COVERS[0]} width={52} />
+      <Cover color={COVERS[4]} width={68} />
+      <View style={styles.leaning}>
+        <Cover color={COVERS[2]} width={56} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  books: { flexDirection: 'row', alignItems: 'flex-end', gap: space.s, marginBottom: space.m },
+  leaning: {
+    marginLeft: space.s,
+    transformOrigin: 'bottom left',
+    transform: [{ rotate: '-9deg' }],
+  },
+});

@@ -1,0 +1,135 @@
+import { clamp } from 'es-toolkit';
+import { router, usePathname } from 'expo-router';
+import { useState } from 'react';
+import type { Book } from '@/core';
+import { FloatingButton } from '@/design/Button';
+import { useLayout, useTextHeight } from '@/design/layout';
+import { ReorderList } from '@/design/ReorderList';
+import { useStore } from '@/design/store';
+import { useWords } from '@/i18n';
+import { useApp, useLive } from '../shared/app';
+import { bookHref } from '../shared/navigation';
+import { oneOf } from '../shared/places';
+import { useAct } from '../shared/useAct';
+import { groupIn } from '../shared/useItemActions';
+import { useShelfActions } from '../shared/useShelfActions';
+import { AddRow, BookmarkRow, BookRow } from './rows';
+
+interface Line {
+  kind: 'book' | 'bookmark' | 'addBook' | 'addBookmark';
+  /** Among the books, or among the open book's bookmarks. */
+  index: number;
+}
+
+/** The list of books. As a tree, the current one is open on its bookmarks. */
+export function Shelf({ books, tree }: { books: Book[]; tree: boolean }) {
+  const { journal, places } = useApp();
+  const { t } = useWords();
+  const act = useAct();
+  const actions = useShelfActions();
+  const pathname = usePathname();
+  const { margin } = useLayout();
+  const textHeight = useTextHeight();
+  const place = useStore(places.current);
+  const [folded, setFolded] = useState<string | null>(null);
+  const current = oneOf(books, place.bookId)!;
+  const bookmarks = useLive(tree ? journal.library.bookmarks(current.id) : null) ?? [];
+  const bookmark = oneOf(bookmarks, place.bookmarkIds[current.id]);
+  const isOpen = (book: Book) => tree && book === current && folded !== book.id;
+
+  const inside: Line[] = bookmarks.map((_, index) => ({ kind: 'bookmark', index }));
+  const lines = books.flatMap<Line>((book, index) => [
+    { kind: 'book', index },
+    ...(isOpen(book) ? [...inside, { kind: 'addBookmark', index } as const] : []),
+  ]);
+  lines.push({ kind: 'addBook', index: 0 });
+  const siblings = (kind: Line['kind']) => (kind === 'book' ? books : bookmarks);
+  const bookHeight = Math.max(tree ? 68 : 96, textHeight('heading', 'caption') + 16);
+  const bookmarkHeight = Math.max(48, textHeight('body') + 16);
+
+  function open(book: Book, bookmarkId?: string) {
+    places.enter(book.id, bookmarkId);
+    setFolded(null);
+    if (!tree) router.push(bookHref(book.id));
+    else if (pathname !== '/') router.dismissTo('/');
+  }
+
+  function renderLine(line: number) {
+    const { kind, index } = lines[line]!;
+    const book = books[index]!;
+    if (kind === 'addBook')
+      return (
+        <AddRow
+          label={t('addBook')}
+          size={tree ? 'small' : 'large'}
+          onPress={() => actions.addBook(books)}
+        />
+      );
+    if (kind === 'addBookmark')
+      return (
+        <AddRow
+          label={t('addBookmark')}
+          size="inner"
+          onPress={() => actions.addBookmark(book.id)}
+        />
+      );
+    const onMenu = () => actions.menuOf(kind, siblings(kind), index);
+    if (kind === 'bookmark') {
+      const item = bookmarks[index]!;
+      return (
+        <BookmarkRow
+          bookmark={item}
+          color={current.color}
+          current={item === bookmark}
+          onPress={() => open(current, item.id)}
+          onMenu={onMenu}
+        />
+      );
+    }
+    const onFold = () => (isOpen(book) ? setFolded(book.id) : open(book));
+    return (
+      <BookRow
+        book={book}
+        open={isOpen(book)}
+        onPress={() => open(book)}
+        onMenu={onMenu}
+        onFold={tree ? onFold : undefined}
+      />
+    );
+  }
+
+  function targetFor(from: number, over: number) {
+    const { kind, index } = lines[from]!;
+    if (kind !== 'book' && kind !== 'bookmark') return null;
+    const nearest = lines.findLast((line, at) => line.kind === kind && at <= over)?.index ?? 0;
+    const target = clamp(nearest, ...groupIn(siblings(kind), index));
+    return lines.findIndex((line) => line.kind === kind && line.index === target);
+  }
+
+  function onDrop(from: number, to: number) {
+    const { kind, index } = lines[from]!;
+    void act(() => journal.library.place(siblings(kind)[index]!.id, lines[to]!.index));
+  }
+
+  return (
+    <>
+      <ReorderList
+        count={lines.length}
+        inset={margin}
+        shape={`${bookHeight} ${lines.findIndex(({ kind }) => kind === 'addBookmark')} ${bookmarks.length}`}
+        heightOf={(line) =>
+          /^(book|addBook)$/.test(lines[line]?.kind ?? '') ? bookHeight : bookmarkHeight
+        }
+        renderItem={renderLine}
+        reordering={{ targetFor, onDrop }}
+      />
+      {bookmark && (
+        <FloatingButton
+          icon="pencil"
+          label={t('newPage')}
+          onPress={() => actions.addPage(bookmark.id)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,152 @@
+import { StyleSheet, View } from 'react-native';
+import type { Book, Bookmark } from '@/core';
+import { IconButton } from '@/design/Button';
+import { Cover, Ribbon } from '@/design/Cover';
+import { Icon } from '@/design/Icon';
+import { Text } from '@/design/Text';
+import { space, useColors } from '@/design/theme';
+import { Touch } from '@/design/Touch';
+import { useWords } from '@/i18n';
+import { Marked } from '../shared/PageSummary';
+import { titleOf } from '../shared/titles';
+
+interface RowProps {
+  onPress(): void;
+  onMenu(): void;
+}
+
+export function BookRow({
+  book,
+  open,
+  onPress,
+  onMenu,
+  onFold,
+}: RowProps & { book: Book; open: boolean; onFold?(): void }) {
+  const { t } = useWords();
+  const { line } = useColors();
+  const title = titleOf(t, 'book', book);
+  const counts = [
+    t('bookmarks', { count: book.bookmarkCount }),
+    t('pages', { count: book.pageCount }),
+  ].join(' · ');
+  const label = [title, book.pinned && t('pinned'), counts].filter(Boolean).join(', ');
+  return (
+    <View style={[styles.row, !onFold && { borderBottomWidth: 1, borderColor: line }]}>
+      <Touch aria-label={label} onPress={onPress} style={styles.main}>
+        <Cover color={book.color} width={onFold ? 34 : 48} />
+        <View style={styles.words}>
+          <Marked variant="heading" icon={book.pinned && 'pin'} iconTone="ribbon">
+            {title}
+          </Marked>
+          <Marked variant="caption" tone="muted">
+            {counts}
+          </Marked>
+        </View>
+      </Touch>
+      <IconButton
+        icon="ellipsis"
+        tone="muted"
+        label={t('moreFor', { title })}
+        onPress={onMenu}
+        style={styles.edge}
+      />
+      {onFold && (
+        <IconButton
+          icon={open ? 'chevronDown' : 'chevronRight'}
+          tone="muted"
+          aria-expanded={open}
+          label={t('showBookmarks', { title })}
+          onPress={onFold}
+          style={styles.fold}
+        />
+      )}
+    </View>
+  );
+}
+
+export function BookmarkRow({
+  bookmark,
+  color,
+  current,
+  onPress,
+  onMenu,
+}: RowProps & { bookmark: Bookmark; color: string; current: boolean }) {
+  const { t } = useWords();
+  const { page } = useColors();
+  const title = titleOf(t, 'bookmark', bookmark);
+  const label = `${title}, ${t('pages', { count: bookmark.pageCount })}`;
+  return (
+    <View style={[styles.row, styles.inner, current && { backgroundColor: page }]}>
+      <Touch
+        aria-label={label}
+        aria-current={current}
+        onPress={onPress}
+        style={[styles.main, styles.innerMain]}
+      >
+        <Ribbon color={color} faint={!current} />
+        <View style={styles.words}>
+          <Marked
+            variant={current ? 'rowTitle' : 'body'}
+            icon={bookmark.pinned && 'pin'}
+            iconTone="ribbon"
+          >
+            {title}
+          </Marked>
+        </View>
+        <Text variant="caption" tone="muted">
+          {bookmark.pageCount}
+        </Text>
+      </Touch>
+      <IconButton icon="ellipsis" tone="muted" label={t('moreFor', { title })} onPress={onMenu} />
+    </View>
+  );
+}
+
+export function AddRow({
+  label,
+  size,
+  onPress,
+}: {
+  label: string;
+  size: 'large' | 'small' | 'inner';
+  onPress(): void;
+}) {
+  const { ribbon } = useColors();
+  return (
+    <Touch
+      onPress={onPress}
+      style={[styles.main, size === 'inner' && [styles.inner, styles.innerMain]]}
+    >
+      <View style={[styles.plus, PLUS[size], { borderColor: ribbon }]}>
+        <Icon name="plus" size={size === 'inner' ? 16 : 20} tone="ribbon" />
+      </View>
+      <Text tone="ribbon" numberOfLines={1}>
+        {label}
+      </Text>
+    </Touch>
+  );
+}
+
+const PLUS = {
+  large: { width: 48, height: 68, borderWidth: 1, borderStyle: 'dashed', borderRadius: 4 },
+  small: { width: 34 },
+  inner: { width: 11 },
+} as const;
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.l,
+    borderRadius: 10,
+  },
+  words: { flex: 1 },
+  inner: { marginLeft: 38, borderRadius: 10 },
+  innerMain: { paddingLeft: space.m, gap: space.m },
+  edge: { marginRight: -space.m },
+  fold: { marginLeft: space.m, marginRight: -space.m },
+  plus: { alignItems: 'center', justifyContent: 'center' },
+});

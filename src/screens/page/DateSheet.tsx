@@ -1,0 +1,17 @@
+import { useState } from 'react';
+import { Button } from '@/design/Button';
+import { MonthGrid } from '@/design/MonthGrid';
+import { Sheet } from '@/design/Sheet';
+import { useWords } from '@/i18n';
+import { today } from '@/i18n/dates';
+
+export function DateSheet({ day, onClose }: { day: string; onClose(day?: string): void }) {
+  const { t } = useWords();
+  const [month, setMonth] = useState(day.slice(0, 7));
+  return (
+    <Sheet title={t('entryDate')} onClose={onClose}>
+      <MonthGrid month={month} chosen={day} onMonth={setMonth} onDay={onClose} />
+      <Button label={t('today')} onPress={() => onClose(today())} />
+    </Sheet>
+  );
+}

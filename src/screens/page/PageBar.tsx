@@ -1,0 +1,44 @@
+import { router, useNavigation } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Page } from '@/core';
+import { IconButton } from '@/design/Button';
+import { useLayout } from '@/design/layout';
+import { TopBar } from '@/design/Screen';
+import { Text } from '@/design/Text';
+import { useWords } from '@/i18n';
+import { BackButton, bookHref, goBack } from '../shared/navigation';
+import { breadcrumb } from '../shared/titles';
+import { usePageMenu } from './usePageMenu';
+
+/** The running head: the way back, where the page is filed, and its menu. */
+export function PageBar({ page, children }: { page: Page; children?: ReactNode }) {
+  const { t } = useWords();
+  const { twoPages } = useLayout();
+  const navigation = useNavigation();
+
+  function leave() {
+    // After a reload or a link only the library lies beneath, but a page leads back to its book.
+    const isAlone = (navigation.getState()?.routes.length ?? 0) <= 2 && !twoPages;
+    if (isAlone) router.replace(bookHref(page.book.id));
+    else goBack();
+  }
+  const openMenu = usePageMenu(page, leave);
+
+  const start = (
+    <>
+      <BackButton onPress={leave} />
+      <Text role="heading" variant="caption" tone="muted" numberOfLines={1} style={styles.fill}>
+        {breadcrumb(t, page.book.title, page.bookmark.title)}
+      </Text>
+    </>
+  );
+  return (
+    <TopBar start={start}>
+      {children}
+      <IconButton icon="ellipsis" label={t('pageMenu')} onPress={openMenu} />
+    </TopBar>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,39 @@
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
+import { Screen } from '@/design/Screen';
+import { useApp, useLive } from '../shared/app';
+import { Missing } from '../shared/navigation';
+
+import { PageBar } from './PageBar';
+import { Writing } from './Writing';
+
+export function PageScreen() {
+  const { id, find } = useLocalSearchParams<{ id: string; find?: string }>();
+  // Each page gets an editor of its own, so that nothing typed or undone can cross to another.
+  return <OpenPage key={id} id={id} find={find} />;
+}
+
+function OpenPage({ id, find }: { id: string; find?: string }) {
+  const { journal, drafts, places } = useApp();
+  const page = useLive(journal.pages.page(id));
+  // A page can be twice in the stack, but only the one in front has an editor.
+  const isFocused = useIsFocused();
+  useEffect(() => drafts.hold(id).release, [drafts, id]);
+
+  const [bookId, bookmarkId] = [page?.book.id, page?.bookmark.id];
+  useEffect(() => {
+    if (!isFocused || !bookId) return;
+    places.enter(bookId, bookmarkId);
+    places.lastPage.set(id);
+  }, [isFocused, places, id, bookId, bookmarkId]);
+
+  if (page === null) return <Missing title="noSuchPage" />;
+  // By the time the page has been read, the effect above holds its draft.
+  const draft = page && drafts.find(id);
+  if (!page || !draft) return <Screen />;
+  return (
+    <Screen>
+      {isFocused ? <Writing page={page} draft={draft} find={find} /> : <PageBar page={page} />}
+    </Screen>
+  );
+}

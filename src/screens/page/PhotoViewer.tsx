@@ -1,0 +1,173 @@
+import { clamp } from 'es-toolkit';
+import { Image } from 'expo-image';
+import { useEffect, useRef, useState } from 'react';
+import { Animated, StyleSheet, useWindowDimensions, View, type HostInstance } from 'react-native';
+import {
+  GestureDetector,
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import { IconButton } from '@/design/Button';
+import { focusInside } from '@/design/host';
+import { Screen, TopBar } from '@/design/Screen';
+import { Text } from '@/design/Text';
+import { PALETTES, ThemeContext } from '@/design/theme';
+import { useWords } from '@/i18n';
+import { useApp } from '../shared/app';
+import { usePhotoUri } from '../shared/Picture';
+import { useAct } from '../shared/useAct';
+
+const DARK = { dark: true, colors: PALETTES.dark };
+const MOST_ZOOM = 5;
+const SWIPE = 60;
+
+export function PhotoViewer({
+  ids,
+  first,
+  onClose,
+}: {
+  ids: string[];
+  first: string;
+  onClose(): void;
+}) {
+  const { journal, device } = useApp();
+  const { t } = useWords();
+  const act = useAct();
+  const [index, setIndex] = useState(Math.max(0, ids.indexOf(first)));
+  const turn = (by: number) => setIndex(clamp(index + by, 0, ids.length - 1));
+  const zoom = useZoom(index, turn);
+  const uri = usePhotoUri(ids[index]!, 'whole');
+  const dialog = useRef<HostInstance>(null);
+  useEffect(() => focusInside(dialog.current), []);
+
+  async function share() {
+    const photo = await act(() => journal.photos.read(ids[index]!));
+    if (photo)
+      await act(() =>
+        device.share({
+          name: `photo-${index + 1}.jpg`,
+          mime: 'image/jpeg',
+          bytes: photo.value.bytes,
+        }),
+      );
+  }
+
+  const start = (
+    <>
+      <IconButton icon="x" label={t('close')} onPress={() => onClose()} />
+      <Text variant="excerpt" tone="muted" aria-live="polite">
+        {t('progress', { done: index + 1, total: ids.length })}
+      </Text>
+    </>
+  );
+  return (
+    <ThemeContext value={DARK}>
+      <View
+        ref={dialog}
+        role="dialog"
+        aria-modal
+        aria-label={t('photo')}
+        tabIndex={-1}
+        style={styles.fill}
+      >
+        <Screen ground="desk">
+          <TopBar start={start}>
+            <IconButton
+              icon="chevronLeft"
+              label={t('previousPhoto')}
+              disabled={index === 0}
+              onPress={() => turn(-1)}
+            />
+            <IconButton
+              icon="chevronRight"
+              label={t('nextPhoto')}
+              disabled={index === ids.length - 1}
+              onPress={() => turn(1)}
+            />
+            <IconButton icon="zoomIn" label={t('zoom')} onPress={zoom.toggle} />
+            <IconButton icon="share" label={t('share')} onPress={share} />
+          </TopBar>
+          <GestureDetector gesture={zoom.gesture}>
+            <View collapsable={false} style={styles.stage}>
+              <Animated.View
+                testID="viewed"
+                pointerEvents="none"
+                style={[styles.fill, { transform: zoom.transform }]}
+              >
+                {uri && (
+                  <Image
+                    source={uri}
+                    accessibilityLabel={t('photo')}
+                    contentFit="contain"
+                    cachePolicy="none"
+                    style={styles.fill}
+                  />
+                )}
+              </Animated.View>
+            </View>
+          </GestureDetector>
+        </Screen>
+      </View>
+    </ThemeContext>
+  );
+}
+
+/** Pinch or double-tap to zoom. A drag moves a zoomed photo, and otherwise turns to the next. */
+function useZoom(photo: number, turn: (by: number) => void) {
+  const { width, height } = useWindowDimensions();
+  const [shown] = useState(() => ({ scale: new Animated.Value(1), shift: new Animated.ValueXY() }));
+  const view = useRef({ scale: 1, x: 0, y: 0 });
+
+  function show(scale: number, x = view.current.x, y = view.current.y) {
+    const within = (shift: number, side: number) =>
+      clamp(shift, (side * (1 - scale)) / 2, (side * (scale - 1)) / 2);
+    view.current = { scale, x: within(x, width), y: within(y, height) };
+    shown.scale.setValue(scale);
+    shown.shift.setValue(view.current);
+  }
+  useEffect(() => {
+    view.current = { scale: 1, x: 0, y: 0 };
+    shown.scale.setValue(1);
+    shown.shift.setValue({ x: 0, y: 0 });
+  }, [photo, shown]);
+
+  const toggle = () => show(view.current.scale > 1 ? 1 : 2.5);
+  const onJsThread = { disableReanimated: true };
+  const pinch = usePinchGesture({
+    ...onJsThread,
+    onUpdate: ({ scaleChange }) => show(clamp(view.current.scale * scaleChange, 1, MOST_ZOOM)),
+  });
+  const doubleTap = useTapGesture({
+    ...onJsThread,
+    numberOfTaps: 2,
+    maxDistance: 24,
+    onActivate: toggle,
+  });
+  const pan = usePanGesture({
+    ...onJsThread,
+    onUpdate({ changeX, changeY, translationX }) {
+      const { scale, x, y } = view.current;
+      if (scale > 1) show(scale, x + changeX, y + changeY);
+      else shown.shift.setValue({ x: translationX, y: 0 });
+    },
+    onDeactivate({ translationX }) {
+      if (view.current.scale === 1 && Math.abs(translationX) > SWIPE)
+        turn(translationX < 0 ? 1 : -1);
+      show(view.current.scale);
+    },
+  });
+
+  const gesture = useSimultaneousGestures(pinch, pan, doubleTap);
+  return {
+    gesture,
+    toggle,
+    transform: [...shown.shift.getTranslateTransform(), { scale: shown.scale }],
+  };
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, outlineWidth: 0 },
+  stage: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,90 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { IconButton } from '@/design/Button';
+import { keepsFocus } from '@/design/host';
+import { useStore, type Store } from '@/design/store';
+import { useColors } from '@/design/theme';
+import { FORMATS, type Command, type ToolState } from '@/editor/bridge';
+import { useWords } from '@/i18n';
+
+const ICONS = {
+  bold: 'bold',
+  italic: 'italic',
+  heading: 'heading',
+  bulletList: 'list',
+  orderedList: 'listOrdered',
+  taskList: 'squareCheck',
+} as const;
+
+interface Props {
+  tools: Store<ToolState>;
+  onCommand(command: Command): void;
+}
+
+export function Toolbar({
+  tools,
+  onCommand,
+  onPhotos,
+}: Props & { onPhotos(from: 'library' | 'camera'): void }) {
+  const { t } = useWords();
+  const { desk, line } = useColors();
+  const { active } = useStore(tools);
+  return (
+    <View
+      role="toolbar"
+      {...keepsFocus}
+      style={[styles.bar, { backgroundColor: desk, borderColor: line }]}
+    >
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.tools}
+      >
+        {FORMATS.map((format) => {
+          const on = active.includes(format);
+          return (
+            <IconButton
+              key={format}
+              role="checkbox"
+              aria-checked={on}
+              icon={ICONS[format]}
+              tone={on ? 'ribbon' : 'ink'}
+              label={t(format)}
+              onPress={() => onCommand(format)}
+              style={on && { backgroundColor: line }}
+            />
+          );
+        })}
+        <IconButton icon="image" label={t('addPhotos')} onPress={() => onPhotos('library')} />
+        <IconButton icon="camera" label={t('takePhoto')} onPress={() => onPhotos('camera')} />
+      </ScrollView>
+    </View>
+  );
+}
+
+export function UndoButtons({ tools, onCommand }: Props) {
+  const { t } = useWords();
+  const { canUndo, canRedo } = useStore(tools);
+  return (
+    <View {...keepsFocus} style={styles.row}>
+      <IconButton
+        icon="undo"
+        label={t('undo')}
+        disabled={!canUndo}
+        onPress={() => onCommand('undo')}
+      />
+      <IconButton
+        icon="redo"
+        label={t('redo')}
+        disabled={!canRedo}
+        onPress={() => onCommand('redo')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1, paddingVertical: 3 },
+  tools: { flexGrow: 1, justifyContent: 'space-evenly' },
+  row: { flexDirection: 'row' },
+});

@@ -1,0 +1,91 @@
+import { digest, ok, type Loaded, type Visit } from '@/core';
+import { createStore } from '@/design/store';
+import type { BlockChange, EditorHandle } from '@/editor/bridge';
+import { createAutosave } from './autosave';
+
+export type Draft = ReturnType<typeof createDraft>;
+
+/** A page as it is being written. It lives outside the editor, so it outlasts any webview or screen. */
+export function createDraft(visit: Visit, onOutcome: (error: unknown) => void) {
+  let page: Loaded | undefined;
+  /** The top-level blocks as JSON, once the editor has sent them. */
+  let blocks: string[] | undefined;
+  let editor: Pick<EditorHandle, 'insertPhoto'> | null = null;
+  /** Photos given to the editor that it has not yet sent back. */
+  const awaited = new Set<string>();
+  const ownVersions = new Set<string>();
+  const head = createStore<Pick<Loaded, 'entryDate' | 'readOnly'> | null>(null);
+
+  const bodyJson = () => (blocks ? `{"type":"doc","content":[${blocks.join()}]}` : page!.bodyJson);
+
+  const autosave = createAutosave(async () => {
+    const { version: base, title, entryDate } = page!;
+    const saved = await visit.save({ base, title, entryDate, bodyJson: bodyJson() });
+    if (!saved.ok) throw new Error(saved.reason);
+    page = { ...page!, version: saved.value };
+    ownVersions.add(saved.value);
+  }, onOutcome);
+
+  /** Unsaved text, if there is any, else what is stored. */
+  async function load() {
+    if (!autosave.isUnsaved()) {
+      const loaded = await visit.load();
+      if (!loaded.ok) return loaded;
+      if (!autosave.isUnsaved()) [page, blocks] = [loaded.value, undefined];
+      ownVersions.add(page!.version);
+    }
+    appendAwaited();
+    head.set(page!);
+    return ok({ ...page!, bodyJson: bodyJson() });
+  }
+
+  function edit(change: Partial<Pick<Loaded, 'title' | 'entryDate'>>) {
+    page = { ...page!, ...change };
+    if (change.entryDate) head.set(page);
+    autosave.changed();
+  }
+
+  function changeBlocks({ start, removed, blocks: added }: BlockChange) {
+    blocks =
+      removed === null
+        ? added
+        : blocks!.slice(0, start).concat(added, blocks!.slice(start + removed));
+    for (const id of awaited) if (added.some((block) => block.includes(id))) awaited.delete(id);
+    autosave.changed();
+  }
+
+  /** With no editor to take them, or one that was killed first, photos go to the end of the page. */
+  function appendAwaited() {
+    if (awaited.size === 0) return;
+    const { content = [] } = JSON.parse(bodyJson()) as { content?: unknown[] };
+    const photos = [...awaited].map((id) => ({ type: 'photo', attrs: { id } }));
+    changeBlocks({
+      start: 0,
+      removed: null,
+      blocks: [...content, ...photos].map((block) => JSON.stringify(block)),
+    });
+  }
+
+  return {
+    visit,
+    head,
+    load,
+    edit,
+    changeBlocks,
+    flush: autosave.flush,
+    isUnsaved: autosave.isUnsaved,
+    photoIds: () => [...digest(bodyJson()).photoIds, ...awaited],
+    /** Whether something else has replaced the text, and nothing typed here is waiting. */
+    isStale: (version: string) => !!page && !ownVersions.has(version) && !autosave.isUnsaved(),
+
+    setEditor(next: typeof editor) {
+      editor = next;
+      if (!editor) appendAwaited();
+    },
+    insertPhoto(id: string) {
+      awaited.add(id);
+      if (editor) editor.insertPhoto(id);
+      else appendAwaited();
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { LIMITS } from '@/core';
+import type { ImageInput } from '@/core/ports';
+import { useWords } from '@/i18n';
+import { useApp } from '../shared/app';
+import { useDialogs } from '../shared/dialogs';
+import { useAct } from '../shared/useAct';
+import { addPhotos, roomIn } from './addPhotos';
+import type { Draft } from './draft';
+
+/** Brings photos into a page from the library, the camera or a paste, and says what went wrong. */
+export function usePhotoAdding(pageId: string, draft: Draft) {
+  const { device, drafts, journal } = useApp();
+  const { t } = useWords();
+  const { toast } = useDialogs();
+  const act = useAct();
+  const [progress, setProgress] = useState<{ done: number; total: number } | null>(null);
+  const full = t('photoLimit', { max: LIMITS.photosPerPage });
+
+  /** The draft is held, so that leaving the page meanwhile loses no photo. */
+  function holding(work: () => Promise<void>) {
+    const { release } = drafts.hold(pageId);
+    return act(() => work().finally(release));
+  }
+
+  async function add(images: ImageInput[]) {
+    const { notImages, overLimit, error } = await addPhotos(draft, images, (done) =>
+      setProgress({ done, total: images.length }),
+    );
+    setProgress(null);
+    if (error) throw error;
+    const problems = [
+      notImages > 0 && t('notAnImage', { count: notImages }),
+      overLimit > 0 && full,
+    ];
+    if (problems.some(Boolean)) toast(problems.filter(Boolean).join(' '));
+  }
+
+  const pick = (from: 'library' | 'camera') =>
+    holding(async () => {
+      const limit = roomIn(draft);
+      if (limit === 0) return toast(full);
+      const picked = await device.photoPicker.pick({ from, pageId, limit });
+      const { openSettings } = device;
+      if (picked.outcome === 'denied')
+        toast(t('cameraDenied'), openSettings && { label: t('openSettings'), run: openSettings });
+      if (picked.outcome === 'picked') await add(picked.images).finally(picked.release);
+    });
+
+  const paste = (images: string[]) => holding(() => add(images.map(device.fromBase64)));
+
+  /** This page's own photos keep their ids, so cutting and pasting one copies nothing. */
+  async function adopt(ids: string[]) {
+    const own = new Set((await journal.photos.ofPage(pageId).read()).map(({ id }) => id));
+    const adopted: (string | null)[] = [];
+    for (const id of ids) {
+      adopted.push(
+        own.has(id) ? id : ((await act(() => draft.visit.copyPhoto(id)))?.value.id ?? null),
+      );
+    }
+    return adopted;
+  }
+
+  return { progress, pick, paste, adopt };
+}

@@ -1,0 +1,78 @@
+import { StyleSheet, View } from 'react-native';
+import { Cover } from '@/design/Cover';
+import { Icon } from '@/design/Icon';
+import { Text } from '@/design/Text';
+import { space, TARGET } from '@/design/theme';
+import { Touch } from '@/design/Touch';
+import { useWords } from '@/i18n';
+import { useJournal, useLive } from '../shared/app';
+import { useDialogs } from '../shared/dialogs';
+import { titleOf } from '../shared/titles';
+
+export interface Narrowing {
+  bookId?: string;
+  year?: string;
+}
+
+export function Filters({
+  narrowing,
+  onChange,
+}: {
+  narrowing: Narrowing;
+  onChange(next: Narrowing): void;
+}) {
+  const { library, search } = useJournal();
+  const { t, dates } = useWords();
+  const { menu } = useDialogs();
+  const books = (useLive(library.books()) ?? []).map((book) => ({
+    value: book.id,
+    label: titleOf(t, 'book', book),
+    picture: <Cover color={book.color} width={18} />,
+  }));
+  const years = (useLive(search.years()) ?? []).map((year) => ({
+    value: year,
+    label: dates.year(year),
+  }));
+
+  function filter(
+    name: keyof Narrowing,
+    all: string,
+    options: { value?: string; label: string }[],
+  ) {
+    const items = [{ label: all, value: undefined }, ...options].map((option) => ({
+      ...option,
+      chosen: option.value === narrowing[name],
+      run: () => onChange({ [name]: option.value }),
+    }));
+    const tone = narrowing[name] ? 'ribbon' : 'muted';
+    return (
+      <Touch onPress={() => menu(t('narrowSearch'), items)} style={styles.filter}>
+        <Text variant="excerpt" tone={tone} numberOfLines={1} style={styles.label}>
+          {items.find(({ chosen }) => chosen)?.label ?? all}
+        </Text>
+        <Icon name="chevronDown" size={16} tone={tone} />
+      </Touch>
+    );
+  }
+
+  return (
+    <View style={styles.filters}>
+      {filter('bookId', t('allBooks'), books)}
+      {filter('year', t('allYears'), years)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { flexDirection: 'row', marginHorizontal: -space.s, gap: space.s },
+  filter: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: TARGET,
+    paddingHorizontal: space.s,
+    borderRadius: 12,
+  },
+  label: { flexShrink: 1 },
+});

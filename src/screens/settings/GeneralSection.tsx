@@ -1,0 +1,37 @@
+import type { Settings } from '@/core';
+import { Row, Section } from '@/design/Section';
+import { useWords } from '@/i18n';
+import { LANGUAGE_NAMES } from '@/i18n/language';
+import { useJournal, useLive } from '../shared/app';
+import { useDialogs } from '../shared/dialogs';
+import { useAct } from '../shared/useAct';
+
+export function GeneralSection() {
+  const { settings } = useJournal();
+  const { t } = useWords();
+  const { menu } = useDialogs();
+  const act = useAct();
+  const current = useLive(settings.current());
+
+  function choice<Name extends keyof Settings>(name: Name, labels: Record<Settings[Name], string>) {
+    const items = Object.entries<string>(labels).map(([value, label]) => ({
+      label,
+      chosen: value === current?.[name],
+      run: () => act(() => settings.update({ [name]: value })),
+    }));
+    return (
+      <Row
+        label={t(name)}
+        value={current && labels[current[name]]}
+        onPress={() => menu(t(name), items)}
+      />
+    );
+  }
+
+  return (
+    <Section title={t('general')}>
+      {choice('language', { system: t('system'), ...LANGUAGE_NAMES })}
+      {choice('appearance', { system: t('system'), light: t('light'), dark: t('dark') })}
+    </Section>
+  );
+}

@@ -1,0 +1,34 @@
+import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '@/design/layout';
+import { Screen, ScreenTitle, TopBar } from '@/design/Screen';
+import { Text } from '@/design/Text';
+import { space } from '@/design/theme';
+import { useWords } from '@/i18n';
+import { BackButton } from '../shared/navigation';
+import { GeneralSection } from './GeneralSection';
+
+export function SettingsScreen() {
+  const { t } = useWords();
+  const { margin } = useLayout();
+  const paddingBottom = useSafeAreaInsets().bottom + space.xxl;
+  return (
+    <Screen ground="desk">
+      <TopBar start={<BackButton />} />
+      <ScreenTitle>{t('settings')}</ScreenTitle>
+      <ScrollView
+        contentContainerStyle={[styles.content, { paddingHorizontal: margin, paddingBottom }]}
+      >
+        <GeneralSection />
+        <Text variant="caption" tone="muted" style={styles.note}>
+          {t('privacyNote')} {Platform.OS === 'ios' && t('deviceBackupNote')}
+        </Text>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.xl },
+  note: { paddingHorizontal: space.l },
+});

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import type { Book, Bookmark } from '@/core';
+import { Cover, Ribbon } from '@/design/Cover';
+import { Menu } from '@/design/Menu';
+import { Sheet } from '@/design/Sheet';
+import { Text } from '@/design/Text';
+import { space } from '@/design/theme';
+import { useWords } from '@/i18n';
+import { useJournal, useLive } from './app';
+import { titleOf } from './titles';
+
+interface Props {
+  title: string;
+  onClose(bookmark?: Bookmark): void;
+}
+
+/** Every book with its bookmarks, to choose one from. */
+export function BookmarkPicker({ title, onClose }: Props) {
+  const books = useLive(useJournal().library.books());
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {books?.map((book) => (
+        <BookGroup key={book.id} book={book} onPick={onClose} />
+      ))}
+    </Sheet>
+  );
+}
+
+function BookGroup({ book, onPick }: { book: Book; onPick(bookmark: Bookmark): void }) {
+  const { t } = useWords();
+  const bookmarks = useLive(useJournal().library.bookmarks(book.id)) ?? [];
+  const items = bookmarks.map((bookmark) => ({
+    label: titleOf(t, 'bookmark', bookmark),
+    picture: <Ribbon color={book.color} />,
+    run: () => onPick(bookmark),
+  }));
+  return (
+    <View role="group" aria-label={titleOf(t, 'book', book)}>
+      <View style={styles.book}>
+        <Cover color={book.color} width={20} />
+        <Text variant="rowTitle" style={styles.title}>
+          {titleOf(t, 'book', book)}
+        </Text>
+      </View>
+      <View style={styles.bookmarks}>
+        <Menu items={items} onPick={(item) => item.run()} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  book: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+  title: { flex: 1 },
+  bookmarks: { marginLeft: space.xxl },
+});

@@ -1,0 +1,89 @@
+import { Fragment } from 'react';
+import { StyleSheet, Text as NativeText, View } from 'react-native';
+import { PLAIN_COVER, type Highlighted, type Hit } from '@/core';
+import { Ribbon } from '@/design/Cover';
+import { useLayout, useTextHeight } from '@/design/layout';
+import { ReorderList } from '@/design/ReorderList';
+import { Text } from '@/design/Text';
+import { space, useColors } from '@/design/theme';
+import { Touch } from '@/design/Touch';
+import { useWords } from '@/i18n';
+import { openPage } from './navigation';
+import { PageSummary } from './PageSummary';
+import { breadcrumb } from './titles';
+
+export const useHitHeight = () => useTextHeight()('caption', 'rowTitle', 'excerpt') + 32;
+
+export function HitList({
+  hits,
+  find,
+  onEndReached,
+}: {
+  hits: Hit[];
+  find?: string;
+  onEndReached?(): void;
+}) {
+  const height = useHitHeight();
+  return (
+    <ReorderList
+      count={hits.length}
+      inset={useLayout().margin}
+      shape={`${height}`}
+      heightOf={() => height}
+      renderItem={(index) => <HitRow hit={hits[index]!} find={find} />}
+      onEndReached={onEndReached}
+    />
+  );
+}
+
+/** A page from anywhere in the library, under the names of its book and bookmark. */
+export function HitRow({ hit, find }: { hit: Hit; find?: string }) {
+  const { t, dates } = useWords();
+  const { title, snippet, locked } = hit;
+  return (
+    <Touch
+      testID="hit"
+      onPress={() => openPage(hit.id, find)}
+      style={[styles.row, { borderColor: useColors().line }]}
+    >
+      <View style={styles.where}>
+        <Ribbon color={hit.color ?? PLAIN_COVER} />
+        <Text variant="caption" tone="muted" numberOfLines={1} style={styles.shrink}>
+          {breadcrumb(t, hit.book, hit.bookmark)}
+        </Text>
+        <Text variant="caption" tone="muted">{`· ${dates.short(hit.entryDate)}`}</Text>
+      </View>
+      <PageSummary
+        page={{ title: title.text, excerpt: snippet.text, locked }}
+        title={title.spans.length > 0 ? <Marks {...title} /> : undefined}
+        excerpt={<Marks {...snippet} />}
+      />
+    </Touch>
+  );
+}
+
+function Marks({ text, spans }: Highlighted) {
+  const { highlight, ink } = useColors();
+  return (
+    <>
+      {spans.map(([start, end], index) => {
+        const after = spans[index - 1]?.[1] ?? 0;
+        return (
+          <Fragment key={index}>
+            {text.slice(after, start)}
+            <NativeText testID="match" style={{ backgroundColor: highlight, color: ink }}>
+              {text.slice(Math.max(start, after), end)}
+            </NativeText>
+          </Fragment>
+        );
+      })}
+      {text.slice(spans.at(-1)?.[1] ?? 0)}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, justifyContent: 'center', gap: 2, borderBottomWidth: 1 },
+  where: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
+  shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,29 @@
+import type { Journal, Place } from '@/core';
+import { createStore } from '@/design/store';
+
+export type Places = ReturnType<typeof createPlaces>;
+
+/** Where the writer is. It is kept in memory first, so that moving about never waits for the disk. */
+export function createPlaces(journal: Journal, last: Place) {
+  const current = createStore(last);
+  /** The page last open, which its list then scrolls to. */
+  const lastPage = createStore<string | null>(null);
+
+  function enter(bookId: string, bookmarkId?: string) {
+    const { bookId: was, bookmarkIds } = current.get();
+    if (was === bookId && (!bookmarkId || bookmarkIds[bookId] === bookmarkId)) return;
+    current.set({
+      bookId,
+      bookmarkIds: { ...bookmarkIds, ...(bookmarkId && { [bookId]: bookmarkId }) },
+    });
+    // On a full disk it is merely not remembered.
+    journal.library.rememberPlace(current.get()).catch(() => {});
+  }
+
+  return { current, lastPage, enter };
+}
+
+/** The one with this id, or the first if that has gone. */
+export function oneOf<T extends { id: string }>(items: T[] | undefined, id?: string | null) {
+  return items?.find((item) => item.id === id) ?? items?.[0];
+}

@@ -1,0 +1,81 @@
+import type { Bookmark } from '@/core';
+import type { MenuItem } from '@/design/Menu';
+import { useWords } from '@/i18n';
+import { useJournal } from './app';
+import { BookmarkPicker } from './BookmarkPicker';
+import { useDialogs, type MenuItems } from './dialogs';
+import { titleOf } from './titles';
+import { useAct } from './useAct';
+
+/** The stretch of a list that an item can move in: among the pinned, or among the rest. */
+export function groupOf(index: number, pinned: number, total: number): [number, number] {
+  return index < pinned ? [0, pinned - 1] : [pinned, total - 1];
+}
+
+export function groupIn(items: { pinned: boolean }[], index: number) {
+  return groupOf(index, items.filter(({ pinned }) => pinned).length, items.length);
+}
+
+/** What can be done alike to books, bookmarks and pages. */
+export function useItemActions() {
+  const { library, trash } = useJournal();
+  const { t } = useWords();
+  const dialogs = useDialogs();
+  const act = useAct();
+
+  async function remove(ids: string[]): Promise<boolean> {
+    if ((await act(() => trash.put(ids))) === null) return false;
+    dialogs.toast(t('movedToTrash'), {
+      label: t('undo'),
+      run: () => act(() => trash.restore(ids)),
+    });
+    return true;
+  }
+
+  async function movePages(ids: string[]): Promise<boolean> {
+    const target = await dialogs.open<Bookmark>((close) => (
+      <BookmarkPicker title={t('moveTo')} onClose={close} />
+    ));
+    if (!target || !(await act(() => library.movePages(ids, target.id)))) return false;
+    dialogs.toast(t('movedTo', { title: titleOf(t, 'bookmark', target) }));
+    return true;
+  }
+
+  const pinItem = ({ id, pinned }: { id: string; pinned: boolean }): MenuItem => ({
+    label: t(pinned ? 'unpin' : 'pin'),
+    icon: pinned ? 'pinOff' : 'pin',
+    run: () => act(() => library.pin(id, !pinned)),
+  });
+
+  const shiftItems = (
+    id: string,
+    index: number,
+    [first, last]: [number, number],
+    sideways = false,
+  ): MenuItems => [
+    index > first && {
+      label: t(sideways ? 'moveLeft' : 'moveUp'),
+      icon: sideways ? 'arrowLeft' : 'arrowUp',
+      run: () => act(() => library.shift(id, -1)),
+    },
+    index < last && {
+      label: t(sideways ? 'moveRight' : 'moveDown'),
+      icon: sideways ? 'arrowRight' : 'arrowDown',
+      run: () => act(() => library.shift(id, 1)),
+    },
+  ];
+
+  const moveItem = (id: string): MenuItem => ({
+    label: t('moveTo'),
+    icon: 'folderInput',
+    run: () => movePages([id]),
+  });
+  const deleteItem = (run: () => unknown): MenuItem => ({
+    label: t('delete'),
+    icon: 'trash',
+    destructive: true,
+    run,
+  });
+
+  return { remove, movePages, pinItem, shiftItems, moveItem, deleteItem };
+}

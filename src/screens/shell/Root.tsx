@@ -1,0 +1,105 @@
+import { SplashScreen } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import type { Journal } from '@/core';
+import { KeyboardProvider, useFontsSettled } from '@/design/host';
+import { OverlayHost } from '@/design/Overlays';
+import { EmptyState, Screen } from '@/design/Screen';
+import { useWords } from '@/i18n';
+import type { Device } from '../device';
+import { createDrafts } from '../page/drafts';
+import { AppContext, useJournal, useLive, type App } from '../shared/app';
+import { createPlaces } from '../shared/places';
+import { Look } from './Look';
+import { Shell } from './Shell';
+import { Boundary, Trouble } from './Trouble';
+
+/** Opens the library. `onWaiting` says that another tab has it; then it resolves when that closes. */
+export type Start = (events: {
+  onWaiting(): void;
+}) => Promise<{ journal: Journal; device: Device }>;
+
+type Launch = { app: App } | { error: unknown } | 'waiting' | 'opening';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function Root({ start }: { start: Start }) {
+  const [launch, setLaunch] = useState<Launch>('opening');
+  const [attempt, setAttempt] = useState(0);
+  const fontsSettled = useFontsSettled();
+
+  useEffect(() => {
+    const opening = openApp(start, () => setLaunch('waiting'));
+    opening.then(
+      (app) => setLaunch({ app }),
+      (error: unknown) => setLaunch({ error }),
+    );
+    return () => void opening.then(({ journal }) => journal.close()).catch(() => {});
+  }, [start, attempt]);
+
+  const ready = launch !== 'opening' && fontsSettled;
+  useEffect(() => {
+    if (ready) void SplashScreen.hideAsync();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        {launch === 'waiting' ? (
+          <Look>
+            <OtherTab />
+          </Look>
+        ) : 'error' in launch ? (
+          <Look>
+            <Trouble error={launch.error} onRetry={() => setAttempt(attempt + 1)} />
+          </Look>
+        ) : (
+          <AppContext value={launch.app}>
+            <Opened />
+          </AppContext>
+        )}
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+async function openApp(start: Start, onWaiting: () => void): Promise<App> {
+  const { journal, device } = await start({ onWaiting });
+  try {
+    // Reading the settings here sends a damaged library to the error screen, in any language.
+    const [place] = await Promise.all([
+      journal.library.lastPlace(),
+      journal.settings.current().read(),
+    ]);
+    return { journal, device, places: createPlaces(journal, place), drafts: createDrafts(journal) };
+  } catch (error) {
+    await journal.close().catch(() => {});
+    throw error;
+  }
+}
+
+function Opened() {
+  const settings = useLive(useJournal().settings.current());
+  if (!settings) return null;
+  return (
+    <Look settings={settings}>
+      <Boundary>
+        <OverlayHost>
+          <Boundary>
+            <Shell />
+          </Boundary>
+        </OverlayHost>
+      </Boundary>
+    </Look>
+  );
+}
+
+function OtherTab() {
+  const { t } = useWords();
+  return (
+    <Screen ground="desk">
+      <EmptyState icon="bookOpen" title={t('otherTabTitle')} body={t('otherTabBody')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { Stack, usePathname } from 'expo-router';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '@/design/layout';
+import { useOverlays } from '@/design/Overlays';
+import { useColors } from '@/design/theme';
+import { LibraryPane } from '../library/LibraryPane';
+import { NotSaved } from '../page/NotSaved';
+import { useLifecycle } from './useLifecycle';
+
+/** One page, or the library beside a page. The stack stays mounted when that changes. */
+export function Shell() {
+  const { twoPages } = useLayout();
+  const { page } = useColors();
+  const overlays = useOverlays();
+  const pathname = usePathname();
+  useLifecycle();
+  // A browser's Back must not leave a sheet over another screen.
+  useEffect(() => overlays.dismissAll, [overlays, pathname]);
+
+  return (
+    <View style={styles.spread}>
+      {twoPages && (
+        <View style={styles.left}>
+          <LibraryPane tree />
+        </View>
+      )}
+      <View style={styles.right}>
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            animation: twoPages ? 'none' : 'default',
+            contentStyle: { backgroundColor: page },
+          }}
+        />
+        <NotSaved />
+      </View>
+      {twoPages && <View pointerEvents="none" style={styles.gutter} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  spread: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
+  left: { width: '40%' },
+  right: { flex: 1 },
+  gutter: {
+    position: 'absolute',
+    left: '40%',
+    top: -20,
+    bottom: -20,
+    width: 1,
+    backgroundColor: 'rgba(0, 0, 0, 0.1)',
+    boxShadow: '0 0 10px 3px rgba(0, 0, 0, 0.13)',
+  },
+});

@@ -1,0 +1,40 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+import { warmEditor } from '../page/LazyEditor';
+import { recoverPhotos } from '../page/recoverPhotos';
+import { useApp } from '../shared/app';
+import { useAct } from '../shared/useAct';
+
+/** Housekeeping waits this long, so that the first screen has the database to itself. */
+const SETTLE_MS = 300;
+
+/** What the app does when it starts, leaves the screen and comes back. */
+export function useLifecycle(): void {
+  const app = useApp();
+  const act = useAct();
+  const { journal, device, drafts } = app;
+
+  const afterLaunch = useEffectEvent(async () => {
+    // First, or tidying would discard the blank page that the photos were picked for.
+    await act(() => recoverPhotos(app));
+    warmEditor();
+    await journal.tidy();
+  });
+
+  useEffect(() => {
+    const timer = setTimeout(() => afterLaunch().catch(console.error), SETTLE_MS);
+    const stopGuarding = device.guardExit?.(() => {
+      void drafts.flush();
+      return drafts.hasUnsaved();
+    });
+    const states = AppState.addEventListener('change', (state) => {
+      void drafts.flush();
+      if (state === 'active') journal.tidy().catch(console.error);
+    });
+    return () => {
+      clearTimeout(timer);
+      stopGuarding?.();
+      states.remove();
+    };
+  }, [journal, device, drafts]);
+}
