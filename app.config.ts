@@ -22,7 +22,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single' },
   plugins: [
-    'expo-router',
+    ['expo-router', { asyncRoutes: false }],
     ['expo-localization', { supportedLocales: ['en', 'ko', 'ja', 'zh-Hant'] }],
     [
       'expo-splash-screen',

@@ -1,10 +1,28 @@
+const ESM_ONLY = 'kysely|fast-check|pure-rand|lucide-react-native';
+
 /** Code without React runs on plain Node, through a compiler that starts quickly. */
 const node = {
   displayName: 'node',
   testMatch: ['<rootDir>/{src,test,bench}/**/*.test.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
   transform: { '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2023' } }] },
-  transformIgnorePatterns: ['/node_modules/(?!(kysely|fast-check|pure-rand)/)'],
+  transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY})/)`],
 };
 
-module.exports = { projects: [node], testTimeout: 60_000 };
+/** The screens and the phones' adapters, under Expo's preset for a platform. */
+function phone(platform) {
+  const { transform, transformIgnorePatterns: [ignored, ...rest] } = require(`jest-expo/${platform}/jest-preset`);
+  const [babel, options] = transform['\\.[jt]sx?$'];
+  const compile = [babel, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }];
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/**/*.test.tsx'],
+    resolver: '<rootDir>/test/support/native/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/test/support/native/setup.ts'],
+    transform: { '\\.[jt]sx?$': compile, '\\.mjs$': compile },
+    transformIgnorePatterns: [ignored.replace('(?!(', `(?!(${ESM_ONLY}|`), ...rest],
+  };
+}
+
+module.exports = { projects: [node, phone('ios'), phone('android')], testTimeout: 120_000 };

@@ -15,5 +15,5 @@ export function BookScreen() {
   }, [isHere, places, id]);
 
   if (book === undefined) return <Screen />;
-  return book ? <BookPane key={id} book={book} canGoBack /> : <Missing title="noSuchBook" />;
+  return book ? <BookPane key={id} book={book} canGoBack /> : <Missing message="noSuchBook" />;
 }

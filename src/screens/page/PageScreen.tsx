@@ -27,7 +27,7 @@ function OpenPage({ id, find }: { id: string; find?: string }) {
     places.lastPage.set(id);
   }, [isFocused, places, id, bookId, bookmarkId]);
 
-  if (page === null) return <Missing title="noSuchPage" />;
+  if (page === null) return <Missing message="noSuchPage" />;
   // By the time the page has been read, the effect above holds its draft.
   const draft = page && drafts.find(id);
   if (!page || !draft) return <Screen />;

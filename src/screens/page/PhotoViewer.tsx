@@ -134,19 +134,18 @@ function useZoom(photo: number, turn: (by: number) => void) {
   }, [photo, shown]);
 
   const toggle = () => show(view.current.scale > 1 ? 1 : 2.5);
-  const onJsThread = { disableReanimated: true };
   const pinch = usePinchGesture({
-    ...onJsThread,
+    disableReanimated: true,
     onUpdate: ({ scaleChange }) => show(clamp(view.current.scale * scaleChange, 1, MOST_ZOOM)),
   });
   const doubleTap = useTapGesture({
-    ...onJsThread,
+    disableReanimated: true,
     numberOfTaps: 2,
     maxDistance: 24,
     onActivate: toggle,
   });
   const pan = usePanGesture({
-    ...onJsThread,
+    disableReanimated: true,
     onUpdate({ changeX, changeY, translationX }) {
       const { scale, x, y } = view.current;
       if (scale > 1) show(scale, x + changeX, y + changeY);

@@ -38,15 +38,7 @@ export function Thumbnail({ id, style }: { id: string; style: ViewStyle }) {
   return (
     <View aria-hidden style={[style, styles.frame, { backgroundColor: useColors().line }]}>
       {/* The image view's own caches would outlive a lock. */}
-      {uri && (
-        <Image
-          source={uri}
-          alt=""
-          accessibilityLabel=""
-          cachePolicy="none"
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {uri && <Image source={uri} alt="" cachePolicy="none" style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -19,12 +19,12 @@ export function BackButton({ onPress = goBack }: { onPress?(): void }) {
 }
 
 /** For a link to something that is not there. */
-export function Missing({ title = 'noSuchPlace' }: { title?: MessageKey }) {
+export function Missing({ message = 'noSuchPlace' }: { message?: MessageKey }) {
   const { t } = useWords();
   return (
     <Screen>
       <TopBar start={<BackButton />} />
-      <EmptyState icon="bookOpen" title={t(title)} body={t('maybeTrashed')}>
+      <EmptyState icon="bookOpen" title={t(message)} body={t('maybeTrashed')}>
         <Button filled label={t('toLibrary')} onPress={() => router.dismissTo('/')} />
       </EmptyState>
     </Screen>

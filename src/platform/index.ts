@@ -1,0 +1,13 @@
+import type { Ports } from '@/core/ports';
+import { clock } from './clock';
+import { codec } from './codec';
+import { crypto } from './crypto';
+import { cache, files } from './files';
+import { images } from './images';
+import { openSql } from './sql';
+
+/** The ports of a phone, or through each adapter's `.web` twin, of a browser. */
+export async function openPorts(onWaiting: () => void): Promise<Ports> {
+  const sql = await openSql(onWaiting);
+  return { sql, files, cache, images, crypto, codec, clock, report: console.error };
+}

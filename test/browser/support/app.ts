@@ -1,0 +1,134 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import { buildSync } from 'esbuild';
+import { closeLibraries, openLibrary, type Library } from '../../support/journal';
+
+export { expect };
+export const SIZES = {
+  phone: { width: 390, height: 844 },
+  portrait: { width: 820, height: 1180 },
+  landscape: { width: 1180, height: 820 },
+};
+
+/** Every test fails on an uncaught error, and on a request to anywhere but the app's own address. */
+export const test = base.extend<{ watched: void }>({
+  watched: [
+    async ({ context, baseURL }, use) => {
+      const faults: string[] = [];
+      context.on('weberror', (error) => faults.push(String(error.error())));
+      context.on('request', (request) => {
+        if (/^(http|ws)/.test(request.url()) && !request.url().startsWith(`${baseURL}/`)) faults.push(request.url());
+      });
+      await use();
+      expect(faults).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).filter({ visible: true });
+export const tap = async (page: Page, ...names: (string | RegExp)[]) => {
+  for (const name of names) {
+    const scope = (await page.getByRole('dialog').count()) ? page.getByRole('dialog').last() : page;
+    await scope.getByRole('button', { name, exact: true }).or(scope.getByRole('radio', { name, exact: true })).click();
+  }
+};
+export const body = (page: Page) => page.getByRole('textbox', { name: 'Page text' });
+export const title = (page: Page) => page.getByRole('textbox', { name: 'Title' });
+export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+
+/** The titles of the listed pages, in the order in which they stand on screen. */
+export function listed(page: Page) {
+  return page.getByTestId('page').filter({ visible: true }).evaluateAll((rows) =>
+    rows
+      .map((row) => ({ box: row.getBoundingClientRect(), title: row.ariaLabel!.split(', ')[0] }))
+      .filter(({ box }) => box.bottom > 0 && box.top < innerHeight)
+      .sort((a, b) => a.box.top - b.box.top || a.box.left - b.box.left)
+      .map(({ title }) => title),
+  );
+}
+export const expectListed = (page: Page, titles: string[]) => expect.poll(() => listed(page)).toEqual(titles);
+
+export async function setHidden(page: Page, hidden: boolean) {
+  await page.evaluate((state) => {
+    Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, hidden ? 'hidden' : 'visible');
+}
+
+/** Types through an input method: the text stays underlined until it is committed. */
+export async function ime(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  return {
+    compose: (text: string) => session.send('Input.imeSetComposition', { text, selectionStart: text.length, selectionEnd: text.length }),
+    commit: (text: string) => session.send('Input.insertText', { text }),
+  };
+}
+
+export async function choose(page: Page, name: string, files: Record<string, Uint8Array>) {
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, name);
+  await (await chooser).setFiles(Object.entries(files).map(([name, bytes]) => ({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) })));
+}
+
+export function bundle(entry: string) {
+  const resolveExtensions = ['.web.ts', '.ts', '.mjs', '.js'];
+  return buildSync({ entryPoints: [join(__dirname, entry)], bundle: true, format: 'esm', write: false, resolveExtensions }).outputFiles[0].text;
+}
+
+/** Opens an empty document at the app's address, where a test can reach the app's storage. */
+export async function backstage(context: BrowserContext) {
+  const page = await context.newPage();
+  await page.goto('/manifest.json');
+  return page;
+}
+
+/** Builds a library with the core on Node, and puts it into the browser's storage. */
+export async function seed<T>(context: BrowserContext, build: (library: Library) => Promise<T>, options = {}): Promise<T> {
+  const library = await openLibrary({ now: Date.now(), ...options });
+  const made = await build(library);
+  await library.tidy();
+  const photos = await library.photoFiles();
+  await library.close();
+  const read = (path: string) => readFileSync(join(library.folder, path)).toString('base64');
+  const files = { database: read('journal.db'), photos: photos.map((name) => [name, read(`photos/${name}`)]) };
+  await closeLibraries();
+
+  await context.route('**/sqlite/seed.js', (route) => route.fulfill({ contentType: 'text/javascript', body: bundle('seedWorker.ts') }));
+  const page = await backstage(context);
+  await page.evaluate(
+    (files) =>
+      new Promise((resolve, reject) => {
+        const worker = new Worker('/sqlite/seed.js', { type: 'module' });
+        worker.onmessage = resolve;
+        worker.onerror = reject;
+        worker.postMessage(files);
+      }).then(() => {}),
+    files,
+  );
+  await page.close();
+  await context.unrouteAll();
+  return made;
+}
+
+/** The path and bytes of every file in the browser's storage. */
+export async function storedFiles(context: BrowserContext): Promise<Record<string, Buffer>> {
+  const page = await backstage(context);
+  const files = await page.evaluate(async () => {
+    const found: [string, string][] = [];
+    async function walk(folder, path) {
+      for await (const [name, entry] of folder) {
+        if (entry.kind === 'directory') await walk(entry, `${path}${name}/`);
+        else found.push([path + name, new Uint8Array(await (await entry.getFile()).arrayBuffer()).toBase64()]);
+      }
+    }
+    await walk(await navigator.storage.getDirectory(), '');
+    return found;
+  });
+  await page.close();
+  return Object.fromEntries(files.map(([path, base64]) => [path, Buffer.from(base64, 'base64')]));
+}
+
+export const photoFiles = async (context: BrowserContext) =>
+  Object.keys(await storedFiles(context)).filter((path) => /photos\/|thumbnails\//.test(path));

@@ -1,0 +1,75 @@
+// What every adapter of a port must do. The checks use no test framework, so that they also run
+// inside a browser: each gives a value, and the test that runs it compares that with `expected`.
+import type { Ports } from '@/core/ports';
+
+const list = (bytes: Uint8Array | null) => bytes && [...bytes];
+const outcome = (work: () => unknown) => Promise.resolve().then(work).then(() => 'accepted', () => 'refused');
+
+export const CHECKS: Record<string, { expected: unknown; run(ports: Ports): Promise<unknown> }> = {
+  'sql keeps text, large integers, fractions and nulls': {
+    expected: [{ a: '맑음 🌤 \'"', b: 2 ** 45 + 1, c: 0.1, d: null }],
+    run: ({ sql }) => sql.query('select ? as a, cast(? as integer) as b, ? as c, ? as d', ['맑음 🌤 \'"', 2 ** 45 + 1, 0.1, null]),
+  },
+  'sql rolls back, and goes on after an error': {
+    expected: ['refused', [{ n: 1 }]],
+    async run({ sql }) {
+      await sql.query('create table numbers (n integer primary key) strict', []);
+      const add = (n: number) => sql.query('insert into numbers values (?)', [n]);
+      await add(1);
+      const repeat = await outcome(() => add(1));
+      await Promise.all([sql.query('begin', []), add(2), sql.query('rollback', [])]);
+      return [repeat, await sql.query('select n from numbers', [])];
+    },
+  },
+  'sql has contentless FTS5 with deletes': {
+    expected: [{ rowid: 2 }],
+    async run({ sql }) {
+      await sql.query(`create virtual table f using fts5 (t, content = '', contentless_delete = 1)`, []);
+      await sql.query(`insert into f (rowid, t) values (1, 'tea'), (2, 'tea')`, []);
+      await sql.query('delete from f where rowid = 1', []);
+      return sql.query(`select rowid from f where f match 'tea'`, []);
+    },
+  },
+  'files are written, replaced, listed and removed': {
+    expected: [[9], ['one'], null, [], [], null],
+    async run({ files, cache }) {
+      await files.write('a/b/one', new Uint8Array([1, 2, 3]));
+      await files.write('a/b/one', new Uint8Array([8, 9]).subarray(1));
+      const seen = [list(await files.read('a/b/one')), await files.list('a/b'), await cache.read('a/b/one')];
+      await files.remove('a');
+      await files.remove('a/b/one');
+      return [...seen, await files.list('a/b'), await files.list('never'), await files.open('a/b/one')];
+    },
+  },
+  'files stream in and out': {
+    expected: [5, [3, 4], [5], [], true],
+    async run({ cache }) {
+      const sink = await cache.create('big/file');
+      await sink.write(new Uint8Array([1, 2, 3]));
+      await sink.write(new Uint8Array([4, 5]));
+      await sink.close();
+      const source = (await cache.open('big/file'))!;
+      const pieces = [list(await source.read(2, 2)), list(await source.read(4, 9)), list(await source.read(5, 1))];
+      await source.close();
+      return [source.size, ...pieces, (await cache.freeSpace()) > 0];
+    },
+  },
+  'the codec converts both ways and refuses what is malformed': {
+    expected: ['/v8=', [254, 255], '\uFEFF海🌊', 'refused', 'refused'],
+    run: async ({ codec }) => [
+      codec.toBase64(new Uint8Array([0, 254, 255]).subarray(1)),
+      list(codec.fromBase64('/v8=')),
+      codec.decodeUtf8(codec.encodeUtf8('\uFEFF海🌊')),
+      await outcome(() => codec.fromBase64('ab!!cd==')),
+      await outcome(() => codec.decodeUtf8(new Uint8Array([0xb0, 0xa1]))),
+    ],
+  },
+  'crypto hashes and makes distinct ids': {
+    expected: [[227, 176, 196, 66], 16, true],
+    run: async ({ crypto }) => [
+      list(new Uint8Array(await crypto.subtle.digest('SHA-256', new Uint8Array()), 0, 4)),
+      crypto.randomBytes(16).length,
+      new Set([crypto.randomUUID(), crypto.randomUUID()]).size === 2,
+    ],
+  },
+};

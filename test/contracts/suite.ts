@@ -1,0 +1,19 @@
+import { PHOTO_FORMAT } from '@/core/photos/photos';
+import type { Ports } from '@/core/ports';
+import { convertSamples, IMAGES_EXPECTED } from './images';
+import { CHECKS } from './ports';
+
+export function checkPorts(open: () => Promise<Ports>) {
+  let ports: Ports;
+  beforeEach(async () => { ports = await open(); });
+  afterEach(() => ports.sql.close());
+
+  test.each(Object.keys(CHECKS))('%s', async (name) => {
+    expect(await CHECKS[name].run(ports)).toEqual(CHECKS[name].expected);
+  });
+
+  test('images come out upright, on white, without a location, and never enlarged', async () => {
+    const convert = async (image) => (await ports.images.toJpeg(image, PHOTO_FORMAT))?.bytes ?? null;
+    expect(await convertSamples(convert)).toMatchObject(IMAGES_EXPECTED);
+  });
+}

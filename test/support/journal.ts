@@ -1,0 +1,138 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createJournal, openContext, type Journal } from '@/core';
+import { entitlement } from '@/core/plan/limits';
+import { nodePorts } from '@/platform/node';
+import { doc } from './documents';
+
+export const START = Date.parse('2027-03-03T09:00:00Z');
+const scratch = join(tmpdir(), `journal-tests-${process.pid}`);
+
+export function tempFolder() {
+  return mkdtempSync(`${scratch}-`);
+}
+
+/** The value of a result that must not be a refusal. */
+export function value<T>(result: { ok: true; value: T } | { ok: false; reason: string }): T {
+  if (!result.ok) throw new Error(`Refused: ${result.reason}`);
+  return result.value;
+}
+
+export type Library = Awaited<ReturnType<typeof openLibrary>>;
+const opened = new Set<{ close(): Promise<void>; folder: string }>();
+
+/**
+ * The whole core on real SQLite and files. Its clock stands still, background work runs only on
+ * `tidy`, and `faults.failAt(n)` makes the nth write from now, and all after it, fail.
+ */
+export async function openLibrary({ folder = tempFolder(), unlimited = true, now = START } = {}) {
+  const time = { now };
+  const faults = { left: Infinity, failAt: (n: number) => void (faults.left = n), heal: () => void (faults.left = Infinity) };
+  const mayFail = () => {
+    if (--faults.left <= 0) throw new Error('database or disk is full');
+  };
+  const real = nodePorts(folder);
+  const statements: { sql: string; params: readonly any[] }[] = [];
+  const failing = (files: typeof real.files) => ({
+    ...files,
+    write: async (path, bytes) => (mayFail(), files.write(path, bytes)),
+    remove: async (path) => (mayFail(), files.remove(path)),
+  });
+  const ports = {
+    ...real,
+    sql: {
+      ...real.sql,
+      async query(sql, params) {
+        if (/^\s*(insert|replace|update|delete|commit)/.test(sql)) mayFail();
+        if (statements.push({ sql, params }) > 500) statements.shift();
+        // Waiting for the disk proves nothing here, and is most of a property test's time.
+        return real.sql.query(sql.replace('synchronous = full', 'synchronous = off'), params);
+      },
+    },
+    files: failing(real.files),
+    cache: failing(real.cache),
+    clock: { ...real.clock, now: () => time.now, after: () => () => {}, breathe: async () => {} },
+  };
+  const context = await openContext(ports);
+  const journal = createJournal(context);
+  if (unlimited) {
+    await context.write(async (write) => entitlement.write(write, { ...(await entitlement.read(write.db)), plan: 'unlimited' }));
+  }
+
+  let closed = false;
+  const library = {
+    ...journal,
+    ...builders(journal),
+    context,
+    ports,
+    folder,
+    time,
+    faults,
+    statements,
+    close: async () => (closed ? undefined : ((closed = true), journal.close())),
+    async reopen() {
+      faults.heal();
+      await library.close();
+      return openLibrary({ folder, unlimited: false, now: time.now + 1 });
+    },
+    photoFiles: () => ports.files.list('photos'),
+  };
+  opened.add(library);
+  return library;
+}
+
+export async function closeLibraries() {
+  for (const library of opened) await library.close();
+  for (const { folder } of opened) rmSync(folder, { recursive: true, force: true });
+  opened.clear();
+}
+
+/** Every byte that a folder holds. */
+export function bytesIn(folder: string): Buffer {
+  const entries = readdirSync(folder, { recursive: true, withFileTypes: true });
+  return Buffer.concat(entries.filter((one) => one.isFile()).map((one) => readFileSync(join(one.parentPath, one.name))));
+}
+
+export interface PageText {
+  title?: string;
+  text?: string;
+  day?: string;
+  photos?: Uint8Array<ArrayBuffer>[];
+}
+
+export function builders(journal: Journal) {
+  async function addBook(title = 'Travel', color = '#2C6468', firstBookmark = 'General') {
+    const { id, bookmarkId } = value(await journal.library.addBook({ title, color, firstBookmark }));
+    return { bookId: id, bookmarkId };
+  }
+
+  /** One visit that replaces a page's text and photos. */
+  async function writePage(id: string, { title, text = '', day, photos = [] }: PageText) {
+    const visit = journal.visit(id);
+    try {
+      const page = value(await visit.load());
+      const photoIds = [];
+      for (const photo of photos) photoIds.push(value(await visit.addPhoto(photo)).id);
+      const draft = { title: title ?? page.title, entryDate: day ?? page.entryDate, bodyJson: doc(text, photoIds) };
+      value(await visit.save({ base: page.version, ...draft }));
+      return photoIds;
+    } finally {
+      await visit.end();
+    }
+  }
+
+  async function addPage(bookmarkId: string, page: PageText | string) {
+    const id = value(await journal.library.addPage(bookmarkId));
+    await writePage(id, typeof page === 'string' ? { title: page } : page);
+    return id;
+  }
+
+  async function readPage(id: string) {
+    const visit = journal.visit(id);
+    return visit.load().finally(visit.end);
+  }
+
+  const titles = async (bookmarkId: string) => (await journal.pages.rows(bookmarkId, 0, 10_000).read()).map(({ title }) => title);
+  return { addBook, addPage, writePage, readPage, titles };
+}

@@ -1,0 +1,49 @@
+// Stand-ins for the native modules, so that the phones' own adapters run on real SQLite and files.
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import 'react-native-gesture-handler/jestSetup';
+import { sandbox } from './fileSystem';
+
+jest.mock('expo-file-system', () => require('./fileSystem'));
+jest.mock('expo-image-manipulator', () => require('./imageManipulator'));
+jest.mock('expo', () => {
+  const expo = jest.requireActual('expo');
+  const whiteGround = process.env.EXPO_OS === 'android' ? require('./imageManipulator').whiteGround : null;
+  return new Proxy(expo, {
+    get: (_, name) =>
+      name === 'requireOptionalNativeModule'
+        ? (module) => (module === 'WhiteGround' ? whiteGround : expo[name](module))
+        : expo[name],
+  });
+});
+jest.mock('expo-sqlite', () => ({
+  async openDatabaseAsync(name, _options, folder) {
+    const sql = require('@/platform/node/sql').openSql(`${require('./fileSystem').pathOf(folder)}/${name}`);
+    return { getAllAsync: sql.query, closeAsync: sql.close };
+  },
+}));
+jest.mock('react-native-quick-crypto', () => ({ install() {} }));
+jest.mock('react-native-quick-base64', () => ({
+  fromByteArray: (bytes) => Buffer.from(bytes).toString('base64'),
+  toByteArray: (text) => new Uint8Array(Buffer.from(text, 'base64')),
+}));
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getPendingResultAsync: jest.fn(async () => null),
+}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-image', () => ({ Image: require('react-native').View }));
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('@/editor/Editor', () => require('./editor'));
+jest.mock('@legendapp/list/react-native', () => require('./list'));
+
+beforeEach(() => {
+  sandbox.root = mkdtempSync(join(tmpdir(), 'journal-phone-'));
+  folders.push(sandbox.root);
+});
+const folders: string[] = [];
+afterAll(() => folders.forEach((folder) => rmSync(folder, { recursive: true, force: true })));
