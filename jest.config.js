@@ -11,7 +11,10 @@ const node = {
 
 /** The screens and the phones' adapters, under Expo's preset for a platform. */
 function phone(platform) {
-  const { transform, transformIgnorePatterns: [ignored, ...rest] } = require(`jest-expo/${platform}/jest-preset`);
+  const {
+    transform,
+    transformIgnorePatterns: [ignored, ...rest],
+  } = require(`jest-expo/${platform}/jest-preset`);
   const [babel, options] = transform['\\.[jt]sx?$'];
   const compile = [babel, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }];
   return {

@@ -15,7 +15,7 @@ export default defineConfig({
     baseURL: `http://127.0.0.1:${port}`,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
-    timezoneId: 'Asia/Seoul',
+
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: {

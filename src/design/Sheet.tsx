@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: 20,
   },
   card: { maxWidth: 440, borderRadius: 20, marginBottom: space.xl },
-  dialog: { flexShrink: 1, outlineWidth: 0 },
+  dialog: { flexShrink: 1, outlineWidth: 0, outlineStyle: 'solid' },
   head: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,12 +3,24 @@
 import type { Ports } from '@/core/ports';
 
 const list = (bytes: Uint8Array | null) => bytes && [...bytes];
-const outcome = (work: () => unknown) => Promise.resolve().then(work).then(() => 'accepted', () => 'refused');
+const outcome = (work: () => unknown) =>
+  Promise.resolve()
+    .then(work)
+    .then(
+      () => 'accepted',
+      () => 'refused',
+    );
 
 export const CHECKS: Record<string, { expected: unknown; run(ports: Ports): Promise<unknown> }> = {
   'sql keeps text, large integers, fractions and nulls': {
     expected: [{ a: '맑음 🌤 \'"', b: 2 ** 45 + 1, c: 0.1, d: null }],
-    run: ({ sql }) => sql.query('select ? as a, cast(? as integer) as b, ? as c, ? as d', ['맑음 🌤 \'"', 2 ** 45 + 1, 0.1, null]),
+    run: ({ sql }) =>
+      sql.query('select ? as a, cast(? as integer) as b, ? as c, ? as d', [
+        '맑음 🌤 \'"',
+        2 ** 45 + 1,
+        0.1,
+        null,
+      ]),
   },
   'sql rolls back, and goes on after an error': {
     expected: ['refused', [{ n: 1 }]],
@@ -24,7 +36,10 @@ export const CHECKS: Record<string, { expected: unknown; run(ports: Ports): Prom
   'sql has contentless FTS5 with deletes': {
     expected: [{ rowid: 2 }],
     async run({ sql }) {
-      await sql.query(`create virtual table f using fts5 (t, content = '', contentless_delete = 1)`, []);
+      await sql.query(
+        `create virtual table f using fts5 (t, content = '', contentless_delete = 1)`,
+        [],
+      );
       await sql.query(`insert into f (rowid, t) values (1, 'tea'), (2, 'tea')`, []);
       await sql.query('delete from f where rowid = 1', []);
       return sql.query(`select rowid from f where f match 'tea'`, []);
@@ -35,10 +50,19 @@ export const CHECKS: Record<string, { expected: unknown; run(ports: Ports): Prom
     async run({ files, cache }) {
       await files.write('a/b/one', new Uint8Array([1, 2, 3]));
       await files.write('a/b/one', new Uint8Array([8, 9]).subarray(1));
-      const seen = [list(await files.read('a/b/one')), await files.list('a/b'), await cache.read('a/b/one')];
+      const seen = [
+        list(await files.read('a/b/one')),
+        await files.list('a/b'),
+        await cache.read('a/b/one'),
+      ];
       await files.remove('a');
       await files.remove('a/b/one');
-      return [...seen, await files.list('a/b'), await files.list('never'), await files.open('a/b/one')];
+      return [
+        ...seen,
+        await files.list('a/b'),
+        await files.list('never'),
+        await files.open('a/b/one'),
+      ];
     },
   },
   'files stream in and out': {
@@ -49,7 +73,11 @@ export const CHECKS: Record<string, { expected: unknown; run(ports: Ports): Prom
       await sink.write(new Uint8Array([4, 5]));
       await sink.close();
       const source = (await cache.open('big/file'))!;
-      const pieces = [list(await source.read(2, 2)), list(await source.read(4, 9)), list(await source.read(5, 1))];
+      const pieces = [
+        list(await source.read(2, 2)),
+        list(await source.read(4, 9)),
+        list(await source.read(5, 1)),
+      ];
       await source.close();
       return [source.size, ...pieces, (await cache.freeSpace()) > 0];
     },

@@ -5,7 +5,9 @@ import { CHECKS } from './ports';
 
 export function checkPorts(open: () => Promise<Ports>) {
   let ports: Ports;
-  beforeEach(async () => { ports = await open(); });
+  beforeEach(async () => {
+    ports = await open();
+  });
   afterEach(() => ports.sql.close());
 
   test.each(Object.keys(CHECKS))('%s', async (name) => {
@@ -13,7 +15,8 @@ export function checkPorts(open: () => Promise<Ports>) {
   });
 
   test('images come out upright, on white, without a location, and never enlarged', async () => {
-    const convert = async (image) => (await ports.images.toJpeg(image, PHOTO_FORMAT))?.bytes ?? null;
+    const convert = async (image) =>
+      (await ports.images.toJpeg(image, PHOTO_FORMAT))?.bytes ?? null;
     expect(await convertSamples(convert)).toMatchObject(IMAGES_EXPECTED);
   });
 }

@@ -3,6 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createJournal, openContext, type Journal } from '@/core';
 import { entitlement } from '@/core/plan/limits';
+import { edit, setFields } from '@/core/record/acts';
+import { blankRecord } from '@/core/record/record';
 import { nodePorts } from '@/platform/node';
 import { doc } from './documents';
 
@@ -28,7 +30,11 @@ const opened = new Set<{ close(): Promise<void>; folder: string }>();
  */
 export async function openLibrary({ folder = tempFolder(), unlimited = true, now = START } = {}) {
   const time = { now };
-  const faults = { left: Infinity, failAt: (n: number) => void (faults.left = n), heal: () => void (faults.left = Infinity) };
+  const faults = {
+    left: Infinity,
+    failAt: (n: number) => void (faults.left = n),
+    heal: () => void (faults.left = Infinity),
+  };
   const mayFail = () => {
     if (--faults.left <= 0) throw new Error('database or disk is full');
   };
@@ -57,7 +63,9 @@ export async function openLibrary({ folder = tempFolder(), unlimited = true, now
   const context = await openContext(ports);
   const journal = createJournal(context);
   if (unlimited) {
-    await context.write(async (write) => entitlement.write(write, { ...(await entitlement.read(write.db)), plan: 'unlimited' }));
+    await context.write(async (write) =>
+      entitlement.write(write, { ...(await entitlement.read(write.db)), plan: 'unlimited' }),
+    );
   }
 
   let closed = false;
@@ -76,6 +84,25 @@ export async function openLibrary({ folder = tempFolder(), unlimited = true, now
       await library.close();
       return openLibrary({ folder, unlimited: false, now: time.now + 1 });
     },
+    /** Many pages in one write. */
+    addMany: (bookmarkId: string, count: number, pageOf: (n: number) => PageText) =>
+      context.write((write) =>
+        write.put(
+          Array.from({ length: count }, (_, n) => {
+            const { title = '', text = '', day = '2027-01-01' } = pageOf(n);
+            const placed = setFields(
+              blankRecord(crypto.randomUUID(), 'page', write.now),
+              { parent: bookmarkId, order: n },
+              write,
+            );
+            const body = { keyId: null, photoIds: [], data: doc(text) };
+            return {
+              before: undefined,
+              record: edit(placed, { title, entryDate: day, body }, write),
+            };
+          }),
+        ),
+      ),
     photoFiles: () => ports.files.list('photos'),
   };
   opened.add(library);
@@ -91,7 +118,11 @@ export async function closeLibraries() {
 /** Every byte that a folder holds. */
 export function bytesIn(folder: string): Buffer {
   const entries = readdirSync(folder, { recursive: true, withFileTypes: true });
-  return Buffer.concat(entries.filter((one) => one.isFile()).map((one) => readFileSync(join(one.parentPath, one.name))));
+  return Buffer.concat(
+    entries
+      .filter((one) => one.isFile())
+      .map((one) => readFileSync(join(one.parentPath, one.name))),
+  );
 }
 
 export interface PageText {
@@ -103,7 +134,9 @@ export interface PageText {
 
 export function builders(journal: Journal) {
   async function addBook(title = 'Travel', color = '#2C6468', firstBookmark = 'General') {
-    const { id, bookmarkId } = value(await journal.library.addBook({ title, color, firstBookmark }));
+    const { id, bookmarkId } = value(
+      await journal.library.addBook({ title, color, firstBookmark }),
+    );
     return { bookId: id, bookmarkId };
   }
 
@@ -114,7 +147,11 @@ export function builders(journal: Journal) {
       const page = value(await visit.load());
       const photoIds = [];
       for (const photo of photos) photoIds.push(value(await visit.addPhoto(photo)).id);
-      const draft = { title: title ?? page.title, entryDate: day ?? page.entryDate, bodyJson: doc(text, photoIds) };
+      const draft = {
+        title: title ?? page.title,
+        entryDate: day ?? page.entryDate,
+        bodyJson: doc(text, photoIds),
+      };
       value(await visit.save({ base: page.version, ...draft }));
       return photoIds;
     } finally {
@@ -133,6 +170,7 @@ export function builders(journal: Journal) {
     return visit.load().finally(visit.end);
   }
 
-  const titles = async (bookmarkId: string) => (await journal.pages.rows(bookmarkId, 0, 10_000).read()).map(({ title }) => title);
+  const titles = async (bookmarkId: string) =>
+    (await journal.pages.rows(bookmarkId, 0, 10_000).read()).map(({ title }) => title);
   return { addBook, addPage, writePage, readPage, titles };
 }

@@ -17,8 +17,16 @@ export async function launch(initialUrl = '/', [width, height] = [390, 844]) {
   Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } });
   // The router's helper would freeze time, but SQLite, files and images here take real time.
   await renderRouter('src/app', { initialUrl });
-  await act(async () => void jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] }));
+  await act(
+    async () =>
+      void jest.useFakeTimers({
+        advanceTimers: true,
+        doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+      }),
+  );
 }
 
-export const tap = async (name: string | RegExp, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
-export const type = async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text);
+export const tap = async (name: string | RegExp, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+export const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);

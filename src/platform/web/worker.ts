@@ -15,6 +15,12 @@ export type Response = { id: number } & ({ rows: Record<string, SqlValue>[] } | 
 const CACHED_STATEMENTS = 200;
 const statements = new Map<string, PreparedStatement>();
 
+/** SQLite calls every failed write an I/O error. The cause, a full disk above all, is only logged. */
+let cause = '';
+Object.assign(globalThis, {
+  sqlite3ApiConfig: { error: (...logged: unknown[]) => (cause = logged.join(' ')) },
+});
+
 const opened = openPool().then((pool) => {
   const database = new pool.OpfsSAHPoolDb(DATABASE);
   // Without shared memory, WAL needs this. No other connection exists anyway.
@@ -24,6 +30,7 @@ const opened = openPool().then((pool) => {
 
 async function run({ sql, params }: Request): Promise<Record<string, SqlValue>[]> {
   const database = await opened;
+  cause = '';
   if (sql === null) {
     database.close();
     return [];
@@ -51,6 +58,6 @@ self.addEventListener('message', ({ data }: MessageEvent<Request>) => {
   const answer = (response: Response) => self.postMessage(response);
   run(data).then(
     (rows) => answer({ id: data.id, rows }),
-    (error: unknown) => answer({ id: data.id, error: String(error) }),
+    (error: unknown) => answer({ id: data.id, error: `${String(error)} ${cause}` }),
   );
 });

@@ -60,7 +60,7 @@ export function BookPane({ book, canGoBack }: { book: Book; canGoBack?: boolean 
       )}
       {bookmark && outline && outline.total > 0 && (
         <PageList
-          key={bookmark.id}
+          key={`${bookmark.id} ${outline.sort}`}
           ref={list}
           bookmarkId={bookmark.id}
           outline={outline}

@@ -167,6 +167,6 @@ function useZoom(photo: number, turn: (by: number) => void) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1, outlineWidth: 0 },
+  fill: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
   stage: { flex: 1, overflow: 'hidden' },
 });

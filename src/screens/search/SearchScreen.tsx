@@ -138,5 +138,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.s,
     fontSize: TYPE.body.size,
     outlineWidth: 0,
+    outlineStyle: 'solid',
   },
 });

@@ -18,7 +18,8 @@ export const test = base.extend<{ watched: void }>({
       const faults: string[] = [];
       context.on('weberror', (error) => faults.push(String(error.error())));
       context.on('request', (request) => {
-        if (/^(http|ws)/.test(request.url()) && !request.url().startsWith(`${baseURL}/`)) faults.push(request.url());
+        if (/^(http|ws)/.test(request.url()) && !request.url().startsWith(`${baseURL}/`))
+          faults.push(request.url());
       });
       await use();
       expect(faults).toEqual([]);
@@ -27,41 +28,56 @@ export const test = base.extend<{ watched: void }>({
   ],
 });
 
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).filter({ visible: true });
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).filter({ visible: true });
 export const tap = async (page: Page, ...names: (string | RegExp)[]) => {
   for (const name of names) {
-    const scope = (await page.getByRole('dialog').count()) ? page.getByRole('dialog').last() : page;
-    await scope.getByRole('button', { name, exact: true }).or(scope.getByRole('radio', { name, exact: true })).click();
+    await button(page, name)
+      .or(page.getByRole('radio', { name, exact: true }))
+      .click();
   }
 };
 export const body = (page: Page) => page.getByRole('textbox', { name: 'Page text' });
 export const title = (page: Page) => page.getByRole('textbox', { name: 'Title' });
-export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({ visible: true });
 
 /** The titles of the listed pages, in the order in which they stand on screen. */
 export function listed(page: Page) {
-  return page.getByTestId('page').filter({ visible: true }).evaluateAll((rows) =>
-    rows
-      .map((row) => ({ box: row.getBoundingClientRect(), title: row.ariaLabel!.split(', ')[0] }))
-      .filter(({ box }) => box.bottom > 0 && box.top < innerHeight)
-      .sort((a, b) => a.box.top - b.box.top || a.box.left - b.box.left)
-      .map(({ title }) => title),
-  );
+  return page
+    .getByTestId('page')
+    .filter({ visible: true })
+    .evaluateAll((rows) =>
+      rows
+        .map((row) => ({ box: row.getBoundingClientRect(), title: row.ariaLabel!.split(', ')[0] }))
+        .filter(({ box }) => box.bottom > 0 && box.top < innerHeight)
+        .sort((a, b) => a.box.top - b.box.top || a.box.left - b.box.left)
+        .map(({ title }) => title),
+    );
 }
-export const expectListed = (page: Page, titles: string[]) => expect.poll(() => listed(page)).toEqual(titles);
+export const expectListed = (page: Page, titles: string[]) =>
+  expect.poll(() => listed(page)).toEqual(titles);
 
 export async function setHidden(page: Page, hidden: boolean) {
-  await page.evaluate((state) => {
-    Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, hidden ? 'hidden' : 'visible');
+  await page.evaluate(
+    (state) => {
+      Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    },
+    hidden ? 'hidden' : 'visible',
+  );
 }
 
 /** Types through an input method: the text stays underlined until it is committed. */
 export async function ime(page: Page) {
   const session = await page.context().newCDPSession(page);
   return {
-    compose: (text: string) => session.send('Input.imeSetComposition', { text, selectionStart: text.length, selectionEnd: text.length }),
+    compose: (text: string) =>
+      session.send('Input.imeSetComposition', {
+        text,
+        selectionStart: text.length,
+        selectionEnd: text.length,
+      }),
     commit: (text: string) => session.send('Input.insertText', { text }),
   };
 }
@@ -69,12 +85,26 @@ export async function ime(page: Page) {
 export async function choose(page: Page, name: string, files: Record<string, Uint8Array>) {
   const chooser = page.waitForEvent('filechooser');
   await tap(page, name);
-  await (await chooser).setFiles(Object.entries(files).map(([name, bytes]) => ({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) })));
+  await (
+    await chooser
+  ).setFiles(
+    Object.entries(files).map(([name, bytes]) => ({
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(bytes),
+    })),
+  );
 }
 
 export function bundle(entry: string) {
   const resolveExtensions = ['.web.ts', '.ts', '.mjs', '.js'];
-  return buildSync({ entryPoints: [join(__dirname, entry)], bundle: true, format: 'esm', write: false, resolveExtensions }).outputFiles[0].text;
+  return buildSync({
+    entryPoints: [join(__dirname, entry)],
+    bundle: true,
+    format: 'esm',
+    write: false,
+    resolveExtensions,
+  }).outputFiles[0].text;
 }
 
 /** Opens an empty document at the app's address, where a test can reach the app's storage. */
@@ -85,17 +115,26 @@ export async function backstage(context: BrowserContext) {
 }
 
 /** Builds a library with the core on Node, and puts it into the browser's storage. */
-export async function seed<T>(context: BrowserContext, build: (library: Library) => Promise<T>, options = {}): Promise<T> {
+export async function seed<T>(
+  context: BrowserContext,
+  build: (library: Library) => Promise<T>,
+  options = {},
+): Promise<T> {
   const library = await openLibrary({ now: Date.now(), ...options });
   const made = await build(library);
   await library.tidy();
   const photos = await library.photoFiles();
   await library.close();
   const read = (path: string) => readFileSync(join(library.folder, path)).toString('base64');
-  const files = { database: read('journal.db'), photos: photos.map((name) => [name, read(`photos/${name}`)]) };
+  const files = {
+    database: read('journal.db'),
+    photos: photos.map((name) => [name, read(`photos/${name}`)]),
+  };
   await closeLibraries();
 
-  await context.route('**/sqlite/seed.js', (route) => route.fulfill({ contentType: 'text/javascript', body: bundle('seedWorker.ts') }));
+  await context.route('**/sqlite/seed.js', (route) =>
+    route.fulfill({ contentType: 'text/javascript', body: bundle('seedWorker.ts') }),
+  );
   const page = await backstage(context);
   await page.evaluate(
     (files) =>
@@ -120,7 +159,11 @@ export async function storedFiles(context: BrowserContext): Promise<Record<strin
     async function walk(folder, path) {
       for await (const [name, entry] of folder) {
         if (entry.kind === 'directory') await walk(entry, `${path}${name}/`);
-        else found.push([path + name, new Uint8Array(await (await entry.getFile()).arrayBuffer()).toBase64()]);
+        else
+          found.push([
+            path + name,
+            new Uint8Array(await (await entry.getFile()).arrayBuffer()).toBase64(),
+          ]);
       }
     }
     await walk(await navigator.storage.getDirectory(), '');

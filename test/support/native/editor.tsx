@@ -10,11 +10,24 @@ export default function Editor({ load, onTitle, onBlocks, look }) {
   const [first] = useState(() => load);
   useEffect(() => void first().then(setOpened), [first]);
   if (!opened) return null;
-  const type = (text) => onBlocks({ start: 0, removed: null, blocks: JSON.parse(doc(text)).content.map((block) => JSON.stringify(block)) });
+  const type = (text) =>
+    onBlocks({
+      start: 0,
+      removed: null,
+      blocks: JSON.parse(doc(text)).content.map((block) => JSON.stringify(block)),
+    });
   return (
     <>
-      <TextInput aria-label={look.labels.title} defaultValue={opened.title} onChangeText={onTitle} />
-      <TextInput aria-label={look.labels.pageText} defaultValue={digest(opened.bodyJson).plainText} onChangeText={type} />
+      <TextInput
+        aria-label={look.labels.title}
+        defaultValue={opened.title}
+        onChangeText={onTitle}
+      />
+      <TextInput
+        aria-label={look.labels.pageText}
+        defaultValue={digest(opened.bodyJson).plainText}
+        onChangeText={type}
+      />
     </>
   );
 }

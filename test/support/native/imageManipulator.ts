@@ -16,7 +16,12 @@ async function imageRef(pipeline: sharp.Sharp) {
       const file = new File(Paths.cache, 'ImageManipulator', `${randomUUID()}.jpg`);
       file.create({ intermediates: true });
       const background = process.env.EXPO_OS === 'android' ? 'black' : 'white';
-      await file.write(await sharp(data).flatten({ background }).jpeg({ quality: compress * 100 }).toBuffer());
+      await file.write(
+        await sharp(data)
+          .flatten({ background })
+          .jpeg({ quality: compress * 100 })
+          .toBuffer(),
+      );
       return { ...size, uri: file.uri };
     },
   };
@@ -24,7 +29,8 @@ async function imageRef(pipeline: sharp.Sharp) {
 
 export const ImageManipulator = {
   manipulate(source) {
-    const pipeline = typeof source === 'string' ? sharp(pathOf(source)).autoOrient() : sharp(source.data);
+    const pipeline =
+      typeof source === 'string' ? sharp(pathOf(source)).autoOrient() : sharp(source.data);
     const context = {
       resize: (size) => (pipeline.resize({ ...size, fit: 'fill' }), context),
       renderAsync: () => imageRef(pipeline),

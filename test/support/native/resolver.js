@@ -4,5 +4,6 @@ const reanimated = require('react-native-reanimated/jest/resolver');
 module.exports = (request, options) =>
   reanimated(request, {
     ...options,
-    defaultResolver: (path, next) => reactNative(path, { ...next, defaultResolver: options.defaultResolver }),
+    defaultResolver: (path, next) =>
+      reactNative(path, { ...next, defaultResolver: options.defaultResolver }),
   });

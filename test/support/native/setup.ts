@@ -9,7 +9,8 @@ jest.mock('expo-file-system', () => require('./fileSystem'));
 jest.mock('expo-image-manipulator', () => require('./imageManipulator'));
 jest.mock('expo', () => {
   const expo = jest.requireActual('expo');
-  const whiteGround = process.env.EXPO_OS === 'android' ? require('./imageManipulator').whiteGround : null;
+  const whiteGround =
+    process.env.EXPO_OS === 'android' ? require('./imageManipulator').whiteGround : null;
   return new Proxy(expo, {
     get: (_, name) =>
       name === 'requireOptionalNativeModule'
@@ -19,7 +20,9 @@ jest.mock('expo', () => {
 });
 jest.mock('expo-sqlite', () => ({
   async openDatabaseAsync(name, _options, folder) {
-    const sql = require('@/platform/node/sql').openSql(`${require('./fileSystem').pathOf(folder)}/${name}`);
+    const sql = require('@/platform/node/sql').openSql(
+      `${require('./fileSystem').pathOf(folder)}/${name}`,
+    );
     return { getAllAsync: sql.query, closeAsync: sql.close };
   },
 }));
@@ -36,8 +39,13 @@ jest.mock('expo-image-picker', () => ({
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-image', () => ({ Image: require('react-native').View }));
-jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
 jest.mock('@/editor/Editor', () => require('./editor'));
 jest.mock('@legendapp/list/react-native', () => require('./list'));
 

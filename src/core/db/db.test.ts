@@ -1,0 +1,83 @@
+import { closeLibraries, bytesIn, openLibrary } from '@test/support/journal';
+import { seascape } from '@test/support/pictures';
+import { migrate, NewerLibraryError } from './migrate';
+import { MIGRATIONS } from './schema';
+
+afterEach(closeLibraries);
+
+test('a library from a newer app is refused untouched', async () => {
+  const library = await openLibrary();
+  await library.ports.sql.query('pragma user_version = 999', []);
+  await library.close();
+  const before = bytesIn(library.folder);
+  await expect(library.reopen()).rejects.toThrow(NewerLibraryError);
+  expect(bytesIn(library.folder).equals(before)).toBe(true);
+});
+
+test('a migration that fails leaves the version before it', async () => {
+  const { context, ports } = await openLibrary();
+  await expect(
+    migrate(context.db, [...MIGRATIONS, ['create table half (a)', 'nonsense']]),
+  ).rejects.toThrow('syntax error');
+  expect(await ports.sql.query('pragma user_version', [])).toEqual([
+    { user_version: MIGRATIONS.length },
+  ]);
+  expect(await ports.sql.query(`select 1 from sqlite_schema where name = 'half'`, [])).toEqual([]);
+});
+
+test('a watcher hears of each change until it stops', async () => {
+  const library = await openLibrary();
+  const counts = [];
+  const stop = library.watch(
+    library.library.books(),
+    (books) => counts.push(books.length),
+    counts.push,
+  );
+  await library.addBook();
+  await library.tidy();
+  stop();
+  await library.addBook();
+  expect(counts).toEqual([0, 1]);
+});
+
+test('no everyday read or write scans a table that grows with the library', async () => {
+  const library = await openLibrary();
+  await library.tidy();
+  library.statements.length = 0;
+  const { bookId, bookmarkId } = await library.addBook();
+  const id = await library.addPage(bookmarkId, { title: 'Tea', photos: [await seascape()] });
+  await library.library.place(id, 0);
+  await library.library.movePages([id], bookmarkId);
+  await library.library.setSort(bookmarkId, 'newest');
+  const { library: shelf, pages, search, trash } = library;
+  for (const query of [
+    shelf.books(),
+    shelf.bookmarks(bookId),
+    pages.outline(bookmarkId),
+    pages.rows(bookmarkId, 0, 24),
+    pages.page(id),
+    search.years(),
+    trash.items(),
+  ])
+    await query.read();
+  await search.find({ query: 'tea', limit: 50, bookId, year: '2027' });
+  await trash.put([bookId]);
+  await trash.restore([bookId]);
+  await library.tidy();
+
+  const scans = new Set();
+  for (const { sql, params } of library.statements.splice(0)) {
+    for (const { detail } of await library.ports.sql.query(`explain query plan ${sql}`, params)) {
+      const isScan = /^SCAN (records|bodies|versions|photos|page|item|child|parent|book)/.test(
+        `${detail}`,
+      );
+      // These indexes hold only what is waiting for something, or only books and bookmarks.
+      if (
+        isScan &&
+        !/INDEX (containers|trashedAlone|unindexedPages|loosePhotos|lockedPages)/.test(`${detail}`)
+      )
+        scans.add(`${detail}: ${sql}`);
+    }
+  }
+  expect(scans).toEqual(new Set());
+});

@@ -1,0 +1,118 @@
+import * as fc from 'fast-check';
+import { closeLibraries, openLibrary, value, type Library } from '@test/support/journal';
+import { digest } from '../document/document';
+import { fold } from '../text/fold';
+
+afterEach(closeLibraries);
+
+const PIECES = [
+  'a',
+  'b',
+  'ab',
+  'É',
+  'Ｂ',
+  '1',
+  ' ',
+  '-',
+  '%',
+  '한',
+  '하',
+  '국',
+  '국'.normalize('NFD'),
+  'カ',
+  'か',
+  'ｶﾞ',
+  '京',
+  '都',
+  '茶',
+  '🌊',
+  '☀️',
+  '\uE020',
+];
+const words = (maxLength: number) =>
+  fc.array(fc.constantFrom(...PIECES), { maxLength }).map((pieces) => pieces.join(''));
+const days = fc
+  .integer({ min: 0, max: 9000 })
+  .map((n) => new Date(n * 86_400_000).toISOString().slice(0, 10));
+const pages = fc.record({
+  title: words(3).map((title) => `${title}.`),
+  text: fc.tuple(words(12), words(12)).map((lines) => lines.join('\n')),
+  day: days,
+});
+
+interface World {
+  library: Library;
+  bookmarkId: string;
+  /** Some page, in any state. */
+  id: string;
+  page: { title: string; text: string; day: string };
+}
+
+const isLive = async ({ library, id }: World) => (await library.pages.page(id).read()) !== null;
+
+/** Every kind of write that could leave the index behind. */
+const WRITES: Record<string, (world: World) => Promise<unknown>> = {
+  add: ({ library, bookmarkId, page }) => library.addPage(bookmarkId, page),
+  edit: async (world) => (await isLive(world)) && world.library.writePage(world.id, world.page),
+  trash: ({ library, id }) => library.trash.put([id]),
+  restore: ({ library, id }) => library.trash.restore([id]),
+  destroy: ({ library }) => library.trash.empty(),
+  tidy: ({ library }) => library.tidy(),
+};
+
+const steps = fc.array(
+  fc.tuple(
+    fc.constantFrom('add', 'add', 'edit', ...Object.keys(WRITES)),
+    fc.nat(),
+    pages,
+    fc.array(words(3), { minLength: 1, maxLength: 2 }),
+  ),
+  { minLength: 40, maxLength: 60 },
+);
+
+test('results equal a plain substring check over folded text, in order, after any writes', () =>
+  fc.assert(
+    fc.asyncProperty(steps, async (steps) => {
+      const library = await openLibrary();
+      const { bookmarkId } = await library.addBook();
+      await library.addPage(bookmarkId, 'First');
+      const records = library.context.db.selectFrom('records').where('kind', '=', 'page');
+
+      for (const [write, n, page, typed] of steps) {
+        const ids = await records.select('id').orderBy('sortIndex').execute();
+        await WRITES[write]({ library, bookmarkId, page, id: ids[n % ids.length].id });
+        const terms = typed.map((term) => fold(term).trim()).filter(Boolean);
+        if (terms.length === 0) continue;
+
+        const expected = [];
+        for (const { id, title, entryDate, locked } of await library.pages
+          .rows(bookmarkId, 0, 999)
+          .read()) {
+          const text = locked ? '' : digest(value(await library.readPage(id)).bodyJson).plainText;
+          const inTitle = terms.every((term) => fold(title).includes(term));
+          if (terms.every((term) => fold(title).includes(term) || fold(text).includes(term)))
+            expected.push({ id, key: `${+inTitle} ${entryDate}` });
+        }
+        const keys = new Map(expected.map(({ id, key }) => [id, key]));
+        const hits = value(
+          await library.search.find({
+            query: typed.map((term) => `"${term}"`).join(' '),
+            limit: 999,
+          }),
+        );
+        // Only a Korean syllable at a term's end may bring more, after the exact hits.
+        const exact = terms.some((term) => /[가-힣]$/.test(term))
+          ? hits.slice(0, expected.length)
+          : hits;
+        expect(exact.map(({ id }) => keys.get(id))).toEqual(
+          expected
+            .map(({ key }) => key)
+            .sort()
+            .reverse(),
+        );
+        expect(new Set(hits.map(({ id }) => id)).size).toBe(hits.length);
+      }
+      await closeLibraries();
+    }),
+    { seed: 3, numRuns: 12 },
+  ));

@@ -1,0 +1,295 @@
+import { seascape } from '../support/pictures';
+import { value } from '../support/journal';
+import {
+  body,
+  button,
+  choose,
+  expect,
+  expectListed,
+  ime,
+  listed,
+  photoFiles,
+  seed,
+  setHidden,
+  shown,
+  SIZES,
+  tap,
+  test,
+  title,
+} from './support/app';
+
+const DAY = 86_400_000;
+
+const pagesNamed = (context, ...titles: string[]) =>
+  seed(context, async (library) => {
+    const book = await library.addBook();
+    const ids = [];
+    for (const one of titles) ids.push(await library.addPage(book.bookmarkId, one));
+    return { ...book, ids };
+  });
+
+async function drag(page, from: RegExp, to: RegExp) {
+  const middle = async (name) => {
+    const { x, y, width, height } = await button(page, name).boundingBox();
+    return [x + width / 2, y + height / 2];
+  };
+  const [start, end] = [await middle(from), await middle(to)];
+  await page.mouse.move(...start, { steps: 3 });
+  await page.mouse.down();
+  await page.mouse.move(...end, { steps: 12 });
+  await page.mouse.up();
+}
+
+test('acceptance 1: a fresh install is empty and asks for no sign-in; a first page with a photo outlives a reload', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await expect(button(page, 'Create your first book')).toBeVisible();
+  await expect(page.getByText(/sign in|log in/i)).toHaveCount(0);
+
+  await tap(page, 'Create your first book', 'Add');
+  await expect(page.getByRole('alert')).toHaveText('Use 1 to 80 characters.');
+  await page.getByLabel('Book title').click();
+  const keyboard = await ime(page);
+  await keyboard.compose('日');
+  await page.waitForTimeout(2000);
+  await keyboard.compose('明');
+  await keyboard.commit('明');
+  await tap(page, 'Plum', 'Add', '明, 1 bookmark · 0 pages', 'New Page');
+  await title(page).pressSequentially('Harbor\nThe ferry left');
+  await choose(page, 'Add photos', { 'sea.jpg': await seascape() });
+  await expect(body(page).locator('.photo img')).toBeVisible();
+  await tap(page, 'Back');
+  await expect(page.getByTestId('page').locator('img')).toBeVisible();
+
+  await page.reload();
+  await tap(page, /^Harbor, The ferry left/);
+  await expect(body(page).locator('.photo img')).toHaveJSProperty('naturalWidth', 900);
+});
+
+test('acceptance 5: a pinned page is listed first, and a dragged order outlives a relaunch', async ({
+  page,
+  context,
+}) => {
+  const { bookId } = await pagesNamed(context, 'One', 'Two', 'Three');
+  await page.goto(`/book/${bookId}`);
+  await tap(page, 'More for Three', 'Pin');
+  await expectListed(page, ['Three', 'One', 'Two']);
+  await drag(page, /^Two,/, /^Three,/);
+  await expectListed(page, ['Three', 'Two', 'One']);
+  await page.reload();
+  await expectListed(page, ['Three', 'Two', 'One']);
+  await tap(page, 'More for One', 'Move up');
+  await expectListed(page, ['Three', 'One', 'Two']);
+});
+
+test('acceptance 6: a moved page is at the end of its new bookmark and no longer in the old', async ({
+  page,
+  context,
+}) => {
+  const { bookId } = await pagesNamed(context, 'Mover', 'Stayer');
+  await page.goto(`/book/${bookId}`);
+  await tap(page, 'Add bookmark');
+  await page.getByLabel('Bookmark title').pressSequentially('Kyoto\n');
+  await expect(page.getByRole('tab', { name: 'Kyoto', selected: true })).toBeVisible();
+  await tap(page, 'New Page');
+  await title(page).pressSequentially('Resident');
+  await tap(page, 'Back');
+  await page.getByRole('tab', { name: 'General' }).click();
+  await tap(page, /^Mover,/, 'Page menu', 'Move to bookmark', 'Kyoto');
+  await expect(shown(page, 'Travel › Kyoto')).toBeVisible();
+  await tap(page, 'Back');
+  await expectListed(page, ['Resident', 'Mover']);
+
+  await page.reload();
+  await expectListed(page, ['Resident', 'Mover']);
+  await tap(page, 'More for Kyoto', 'Move left');
+  await expect(page.getByRole('tab')).toHaveText(['Kyoto', 'General']);
+  await page.getByRole('tab', { name: 'General' }).click();
+  await expectListed(page, ['Stayer']);
+});
+
+test('acceptance 9: a deleted page is gone from the trash 31 days later, with its photo', async ({
+  page,
+  context,
+}) => {
+  const { bookId } = await seed(context, async (library) => {
+    const book = await library.addBook();
+    await library.addPage(book.bookmarkId, { title: 'Old', photos: [await seascape()] });
+    return book;
+  });
+  await page.goto(`/book/${bookId}`);
+  await tap(page, 'More for Old', 'Delete', 'Back', 'Trash');
+  await expect(page.getByTestId('trashed')).toContainText('30 days left');
+  await page.clock.setSystemTime(Date.now() + 29 * DAY);
+  await setHidden(page, true);
+  await setHidden(page, false);
+  await expect(page.getByTestId('trashed')).toContainText('1 day left');
+
+  await page.clock.setSystemTime(Date.now() + 31 * DAY);
+  await page.reload();
+  await expect(shown(page, 'The trash is empty')).toBeVisible();
+  await expect.poll(() => photoFiles(context)).toEqual([]);
+});
+
+test('acceptance 11: landscape has the library beside the page, and portrait two columns of cards', async ({
+  page,
+  context,
+}) => {
+  await pagesNamed(context, 'One', 'Two', 'Three');
+  await page.setViewportSize(SIZES.landscape);
+  await page.goto('/');
+  await tap(page, /^One,/);
+  await body(page).pressSequentially('Unsaved');
+  const [library, text] = [
+    await shown(page, 'Library').boundingBox(),
+    await body(page).boundingBox(),
+  ];
+  expect([library.x + library.width, text.x > 472]).toEqual([472, true]);
+
+  await page.setViewportSize(SIZES.portrait);
+  await expect(shown(page, 'Library')).toHaveCount(0);
+  await page.keyboard.type(' words');
+  await expect(body(page)).toHaveText('Unsaved words');
+  await tap(page, 'Back');
+  await expect(button(page, /^One, Unsaved words/)).toBeVisible();
+  const [one, two, three] = await Promise.all(
+    [/^One,/, /^Two,/, /^Three,/].map((name) => button(page, name).boundingBox()),
+  );
+  expect([two.y, two.x > 410, three.x, three.y > one.y]).toEqual([one.y, true, one.x, true]);
+  await drag(page, /^One,/, /^Two,/);
+  await expectListed(page, ['Two', 'One', 'Three']);
+});
+
+test('books are renamed, dragged, deleted and brought back, in the tree too', async ({
+  page,
+  context,
+}) => {
+  await seed(context, async (library) => {
+    for (const name of ['Alpha', 'Beta'])
+      await library.library.addBookmark((await library.addBook(name)).bookId, 'Second');
+  });
+  const top = (name: RegExp) => async () => (await button(page, name).boundingBox()).y;
+  await page.goto('/');
+  await tap(page, 'More for Alpha', 'Rename or change colour');
+  await page.getByLabel('Book title').fill('Gamma');
+  await tap(page, 'Save');
+  await expect(button(page, /^Gamma,/)).toBeVisible();
+  const first = await top(/^Gamma,/)();
+  await drag(page, /^Beta,/, /^Gamma,/);
+  await expect.poll(top(/^Beta,/)).toBe(first);
+  await tap(page, 'More for Beta', 'Delete');
+  await expect(button(page, /^Beta,/)).toHaveCount(0);
+  await tap(page, 'Undo');
+
+  await page.setViewportSize(SIZES.landscape);
+  await tap(page, /^Gamma,/);
+  await expect(page.getByRole('heading', { name: 'Gamma' })).toBeVisible();
+  await drag(page, /^Second,/, /^General,/);
+  await expect(page.getByRole('tab')).toHaveText(['Second', 'General']);
+  await tap(page, 'More for Beta', 'Delete', 'Trash', 'Empty trash', 'Delete forever');
+  await expect(shown(page, 'The trash is empty')).toBeVisible();
+});
+
+test.describe('a bookmark of 5,000 pages', () => {
+  test.use({ hasTouch: true });
+
+  test('mounts few rows, drags by touch, shows a new page, jumps to a year, and is deleted whole', async ({
+    page,
+    context,
+  }) => {
+    const { bookId } = await seed(context, async (library) => {
+      const book = await library.addBook();
+      await library.addMany(book.bookmarkId, 5000, (n) => ({
+        title: `Day ${n}`,
+        day: new Date(Date.UTC(2010, 0, 1 + n)).toISOString().slice(0, 10),
+      }));
+      return book;
+    });
+    await page.goto(`/book/${bookId}`);
+    const { x, y } = await button(page, /^Day 0,/).boundingBox();
+    expect(await page.getByTestId('page').count()).toBeLessThan(40);
+
+    const session = await context.newCDPSession(page);
+    const touch = (type, top?: number) =>
+      session.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: top ? [{ x: x + 50, y: top }] : [],
+      });
+    await touch('touchStart', y + 30);
+    await expect(page.getByText('Day 0', { exact: true })).toHaveCount(2);
+    for (const top of [300, 500, 830]) await touch('touchMove', top);
+    await expect.poll(() => listed(page)).not.toContain('Day 3');
+    await touch('touchMove', 500);
+    await touch('touchEnd');
+    await expect.poll(() => listed(page)).toContain('Day 0');
+
+    await tap(page, 'New Page');
+    await title(page).pressSequentially('Latest');
+    await tap(page, 'Back');
+    await expect(button(page, /^Latest,/)).toBeInViewport();
+
+    await tap(page, 'Book menu', 'Sort pages', 'Newest first');
+    await expect(page.getByRole('heading', { name: /^\w+ 20\d\d$/ }).first()).toBeAttached();
+    await tap(page, 'Book menu', 'Jump to a year', '2015');
+    await expect(shown(page, 'December 2015')).toBeInViewport();
+    await tap(page, 'Book menu', 'Select pages', 'Select all', 'More for 5,001 selected', 'Delete');
+    await expect(shown(page, 'No pages yet')).toBeVisible();
+  });
+});
+
+test('selected pages move together, in their order', async ({ page, context }) => {
+  const { bookId } = await seed(context, async (library) => {
+    const book = await library.addBook();
+    for (const name of ['One', 'Two', 'Three']) await library.addPage(book.bookmarkId, name);
+    value(await library.library.addBookmark(book.bookId, 'Kyoto'));
+    return book;
+  });
+  await page.goto(`/book/${bookId}`);
+  await tap(page, 'Book menu', 'Select pages');
+  for (const name of [/^Three/, /^One/]) await page.getByRole('checkbox', { name }).click();
+  await tap(page, 'More for 2 selected', 'Move to bookmark', 'Kyoto');
+  await expectListed(page, ['Two']);
+  await page.getByRole('tab', { name: 'Kyoto' }).click();
+  await expectListed(page, ['One', 'Three']);
+});
+
+test("the browser's Back closes a sheet and retraces the way, and a missing link says so", async ({
+  page,
+  context,
+}) => {
+  const { ids } = await pagesNamed(context, 'One');
+  await page.goto('/');
+  await tap(page, /^Travel,/, /^One,/, 'Page menu');
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expectListed(page, ['One']);
+  await page.goBack();
+  await expect(shown(page, 'Library')).toBeVisible();
+
+  await page.goto(`/page/${ids[0]}`);
+  await tap(page, 'Back');
+  await expectListed(page, ['One']);
+  await page.goto('/page/nothing');
+  await expect(shown(page, 'This page is not here')).toBeVisible();
+  await tap(page, 'Go to the library');
+  await expect(shown(page, 'Library')).toBeVisible();
+});
+
+test.describe('on a device in Hong Kong', () => {
+  test.use({ locale: 'zh-HK' });
+
+  test('the app speaks Traditional Chinese until another language and look are chosen', async ({
+    page,
+  }) => {
+    await page.goto('/');
+    await tap(page, '建立第一本書');
+    await page.getByLabel('書名').pressSequentially('旅行\n');
+    await tap(page, /^旅行,/);
+    await expect(page.getByRole('tab')).toHaveText(['一般']);
+    await tap(page, '返回', '設定', /^外觀/, '深色', /^語言/, '日本語');
+    await expect(page.locator('html')).toHaveAttribute('lang', 'ja');
+    await page.goto('/');
+    await expect(shown(page, '本棚')).toHaveCSS('color', 'rgb(236, 230, 218)');
+  });
+});

@@ -1,0 +1,64 @@
+import { body, expect, ime, seed, shown, tap, test } from './support/app';
+
+test('acceptance 8: "harb" finds a page in another book, opens it at the match, and Back returns', async ({
+  page,
+  context,
+}) => {
+  const { bookId } = await seed(context, async (library) => {
+    const travel = await library.addBook('Travel', '#2C6468', 'Busan');
+    await library.addPage(travel.bookmarkId, {
+      title: 'Morning',
+      text: `${'Waiting.\n'.repeat(80)}At last the Harbor.`,
+    });
+    return library.addBook('Everyday');
+  });
+  await page.goto(`/book/${bookId}`);
+  await tap(page, 'Search');
+  await expect(shown(page, 'Recent pages')).toBeVisible();
+  await page.keyboard.type('harb');
+  await expect(page.getByTestId('match')).toHaveText('Harb');
+  await tap(page, /^Travel › Busan.*Morning/);
+  await expect(body(page).locator('mark')).toHaveText('Harb');
+  await expect(body(page).locator('mark')).toBeInViewport();
+  await tap(page, 'Back');
+  await expect(page.getByRole('searchbox')).toHaveValue('harb');
+  await expect(page.getByTestId('match')).toBeVisible();
+
+  await tap(page, 'All books', 'Everyday');
+  await expect(shown(page, 'No pages match')).toBeVisible();
+  await page.getByRole('searchbox').fill('x'.repeat(10_000));
+  await expect(shown(page, 'A search can be up to 200 characters long.')).toBeVisible();
+});
+
+test('composing is undisturbed, an unfinished syllable matches, and more results load on scrolling', async ({
+  page,
+  context,
+}) => {
+  await seed(context, async (library) => {
+    const { bookmarkId } = await library.addBook();
+    await library.addMany(bookmarkId, 120, (n) => ({
+      title: `Walk ${n}`,
+      text: '明日 해운대에서',
+      day: `${1900 + n}-05-05`,
+    }));
+  });
+  await page.goto('/search');
+  await page.getByRole('searchbox').click();
+  const keyboard = await ime(page);
+  await keyboard.compose('日');
+  await expect(page.getByTestId('match').first()).toHaveText('日');
+  await keyboard.compose('明');
+  await keyboard.commit('明');
+  await expect(page.getByRole('searchbox')).toHaveValue('明');
+
+  await page.getByRole('searchbox').clear();
+  await keyboard.compose('행');
+  await expect(page.getByTestId('match').first()).toHaveText('해운');
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    await expect(page.getByText('Walk 0', { exact: true })).toBeInViewport({ timeout: 300 });
+  }).toPass();
+  await tap(page, 'All years', '2001');
+  await expect(page.getByTestId('hit')).toHaveText([/Walk 101/]);
+});

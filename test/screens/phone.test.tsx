@@ -1,0 +1,151 @@
+// One file for all that runs under the phones' presets, since each file loads React Native anew.
+import { readdirSync, renameSync } from 'node:fs';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import * as ImagePicker from 'expo-image-picker';
+import { shareAsync } from 'expo-sharing';
+import { BackHandler, Linking, Platform } from 'react-native';
+import { layoutFor } from '@/design/layout';
+import { openPorts } from '@/platform';
+import { device } from '@/platform/device';
+import { checkPorts } from '../contracts/suite';
+import { value } from '../support/journal';
+import { sandbox } from '../support/native/fileSystem';
+import { seascape } from '../support/pictures';
+import { launch, onPhone, tap, type } from '../support/render';
+
+async function shot() {
+  const file = new File(Paths.cache, 'ImagePicker', 'shot.jpg');
+  file.create({ intermediates: true });
+  await file.write(await seascape());
+  return { canceled: false, assets: [{ uri: file.uri }] } as any;
+}
+
+const withPage = (page: object = { title: 'Harbor', text: 'The ferry left' }) =>
+  onPhone(async (library) => {
+    const book = await library.addBook();
+    return { ...book, id: await library.addPage(book.bookmarkId, page) };
+  });
+
+describe('adapters', () => {
+  checkPorts(() => openPorts(() => {}));
+});
+
+describe('the device', () => {
+  test('photos still show after the documents folder has moved', async () => {
+    const { id } = await withPage({ photos: [await seascape()] });
+    renameSync(sandbox.root, `${sandbox.root}-moved`);
+    sandbox.root += '-moved';
+    const photo = await onPhone(async ({ pages, photos }) =>
+      photos.read((await pages.page(id).read()).coverPhotoId),
+    );
+    renameSync(sandbox.root, sandbox.root.replace('-moved', ''));
+    expect(value(photo)).toMatchObject({ width: 900 });
+  });
+
+  test('a shot taken while Android had ended the app reaches its page at the next start', async () => {
+    const { bookId, id } = await onPhone(async (library) => {
+      const book = await library.addBook();
+      return { ...book, id: value(await library.library.addPage(book.bookmarkId)) };
+    });
+    jest.mocked(ImagePicker.launchCameraAsync).mockReturnValueOnce(new Promise(() => {}));
+    void device.photoPicker.pick({ from: 'camera', pageId: id, limit: 20 });
+    await waitFor(() => expect(ImagePicker.launchCameraAsync).toHaveBeenCalled());
+    jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValueOnce(await shot());
+
+    await launch(`/book/${bookId}`);
+    await waitFor(() => expect(readdirSync(`${sandbox.root}/caches/ImagePicker`)).toEqual([]));
+    expect(await onPhone(({ pages }) => pages.page(id).read())).toMatchObject({
+      coverPhotoId: expect.any(String),
+    });
+  });
+
+  test('a photo is shared from a file', async () => {
+    await device.share({ name: 'photo-1.jpg', mime: 'image/jpeg', bytes: new Uint8Array([7]) });
+    const [uri] = jest.mocked(shareAsync).mock.lastCall;
+    expect([...(await new File(uri).bytes())]).toEqual([7]);
+  });
+
+  test('an unfolded foldable has two pages on Android alone', () => {
+    expect(layoutFor(840, 700, Platform.OS).twoPages).toBe(Platform.OS === 'android');
+    expect(layoutFor(880, 400, Platform.OS).twoPages).toBe(false);
+  });
+});
+
+describe('screens', () => {
+  test('the library makes a book, the book a page, and the page saves its text and photo', async () => {
+    await launch();
+    await tap('Create your first book');
+    await type('Book title', 'Travel log');
+    await tap('Add');
+    await tap(/^Travel log, 1 bookmark/);
+    await screen.findByRole('tab', { name: 'General' });
+    await tap('New Page');
+    await type('Title', 'Harbor');
+    await type('Page text', 'The ferry left');
+    jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValueOnce(await shot());
+    await tap('Add photos');
+    await waitFor(() => expect(readdirSync(`${sandbox.root}/caches/ImagePicker`)).toEqual([]));
+    await tap('Back');
+    await screen.findByRole('button', { name: /^Harbor, The ferry left/ });
+    await waitFor(async () => {
+      const [row] = await onPhone(async ({ search, pages }) => [
+        await pages.page(value<any>(await search.find({ query: '', limit: 1 }))[0].id).read(),
+      ]);
+      expect(row.coverPhotoId).toEqual(expect.any(String));
+    });
+  });
+
+  test('a denied camera offers the system settings', async () => {
+    const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+    jest
+      .mocked(ImagePicker.requestCameraPermissionsAsync)
+      .mockResolvedValueOnce({ granted: false } as any);
+    await launch(`/page/${(await withPage()).id}`);
+    await screen.findByLabelText('Title');
+    await tap('Take a photo');
+    await tap('Open settings');
+    expect(openSettings).toHaveBeenCalled();
+  });
+
+  test('the Back key closes a sheet', async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    await launch();
+    await tap('Create your first book');
+    await screen.findByLabelText('Book title');
+    await act(async () => listen.mock.lastCall[1]({} as any));
+    expect(screen.queryByLabelText('Book title')).toBeNull();
+  });
+
+  test('the trash restores a page', async () => {
+    const { id } = await withPage();
+    await onPhone(({ trash }) => trash.put([id]));
+    await launch('/trash');
+    await tap('Restore Harbor');
+    expect(await screen.findByText('The trash is empty')).toBeOnTheScreen();
+  });
+
+  test('search opens a hit', async () => {
+    await withPage();
+    await launch('/search');
+    await type('Search', 'ferr');
+    await fireEvent.press(await screen.findByTestId('match'));
+    expect(await screen.findByDisplayValue('The ferry left')).toBeOnTheScreen();
+  });
+
+  test('settings change the language', async () => {
+    await launch('/settings');
+    await tap(/^Language/);
+    await tap('한국어', 'radio');
+    expect(await screen.findByRole('heading', { name: '설정' })).toBeOnTheScreen();
+  });
+
+  test('a tablet shows the tree beside the pages', async () => {
+    await withPage();
+    await launch('/', [1180, 820]);
+    await screen.findByRole('button', { name: 'General, 1 page' });
+    await tap(/^Harbor/);
+    await screen.findByDisplayValue('Harbor');
+    expect(screen.getByRole('heading', { name: 'Library' })).toBeOnTheScreen();
+  });
+});
