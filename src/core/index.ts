@@ -7,6 +7,7 @@ import { migrate } from './db/migrate';
 import { createLibrary } from './library/library';
 import { createPages } from './library/pages';
 import { discardBlankPages, openVisit } from './library/visit';
+import { createLock } from './lock/lock';
 import { createPhotos } from './photos/photos';
 import { planAllows } from './plan/limits';
 import type { Ports } from './ports';
@@ -26,9 +27,10 @@ export type { Outline, Page, PageRow } from './library/pages';
 export { COVERS, PLAIN_COVER, type Book, type Bookmark } from './library/shelf';
 export type { Draft, Loaded, SaveRefusal, Visit } from './library/visit';
 export { isLongerThan, LIMITS } from './limits';
+export { isPasswordLength, PASSWORD_LENGTH } from './lock/passwords';
 export type { Photo } from './photos/photos';
 export type { Kind, PageSort } from './record/record';
-export { isDiskFull, ok, refuse, type Refusal, type Result } from './result';
+export { isDiskFull, ok, refuse, type Job, type Refusal, type Result } from './result';
 export type { Hit, SearchRequest } from './search/search';
 export type { Highlighted } from './text/match';
 export { digest } from './document/document';
@@ -77,6 +79,7 @@ export function createJournal(context: Context) {
     photos: pick(photos, ['read', 'thumbnail', 'ofPage']),
     trash,
     search: createSearch(context, indexer),
+    lock: createLock(context, photos, indexer),
     settings: createSettings(context),
 
     /** Purges the trash and finishes all background work. Call it on launch and on foreground. */

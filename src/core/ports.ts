@@ -9,6 +9,8 @@ export interface Ports {
   crypto: Crypto;
   codec: Codec;
   clock: Clock;
+  /** Absent where the device cannot guard a secret. */
+  vault?: Vault;
   /** Receives a failure of background work, which has no caller to throw to. */
   report(error: unknown): void;
 }
@@ -98,4 +100,14 @@ export interface Clock {
   after(ms: number, callback: () => void): () => void;
   /** Lets the screen draw and take input before long work goes on. */
   breathe(): Promise<void>;
+}
+
+/** The device's secure store, for one secret that face, fingerprint or passcode gives back. */
+export interface Vault {
+  /** False where biometrics are missing, not enrolled, or denied to the app. */
+  isAvailable(): Promise<boolean>;
+  keep(secret: string): Promise<void>;
+  /** Null unless the device's owner passes its check and there is a secret. */
+  release(prompt: string): Promise<string | null>;
+  erase(): Promise<void>;
 }

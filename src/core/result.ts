@@ -22,3 +22,9 @@ export function isDiskFull(error: unknown): boolean {
     String(error),
   );
 }
+
+/** How a caller follows and cancels long work. */
+export interface Job {
+  signal?: { aborted: boolean };
+  onProgress?(done: number, total: number): void;
+}

@@ -44,7 +44,7 @@ function createOverlays() {
 const OverlaysContext = createContext<Overlays>(null!);
 export const useOverlays = () => useContext(OverlaysContext);
 
-export function OverlayHost({ children }: { children: ReactNode }) {
+export function OverlayHost({ children, above }: { children: ReactNode; above?: ReactNode }) {
   const [overlays] = useState(createOverlays);
   const layers = useStore(overlays.layers);
   const top = layers.at(-1);
@@ -61,6 +61,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
         </View>
       ))}
       <Toast store={overlays.toast} />
+      {above}
     </OverlaysContext>
   );
 }

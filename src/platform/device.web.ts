@@ -1,10 +1,12 @@
 import type { Device } from '@/screens/device';
 import { codec } from './codec';
 import { photoPicker } from './photoPicker';
+import { isSystemScreenOpen } from './systemScreens';
 import { download } from './web/blob';
 
 export const device: Device = {
   photoPicker,
+  isSystemScreenOpen,
   showJpeg(bytes) {
     const uri = URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' }));
     return { uri, release: () => URL.revokeObjectURL(uri) };

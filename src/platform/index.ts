@@ -5,9 +5,10 @@ import { crypto } from './crypto';
 import { cache, files } from './files';
 import { images } from './images';
 import { openSql } from './sql';
+import { vault } from './vault';
 
 /** The ports of a phone, or through each adapter's `.web` twin, of a browser. */
 export async function openPorts(onWaiting: () => void): Promise<Ports> {
   const sql = await openSql(onWaiting);
-  return { sql, files, cache, images, crypto, codec, clock, report: console.error };
+  return { sql, files, cache, images, crypto, codec, clock, vault, report: console.error };
 }

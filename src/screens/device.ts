@@ -10,6 +10,10 @@ export interface Device {
   share(file: { name: string; mime: string; bytes: Bytes }): Promise<void>;
   /** Opens this app's page in the system's settings. Absent where there is none. */
   openSettings?(): void;
+  /** Whether the app is behind a picker, camera or sheet that it opened itself. */
+  isSystemScreenOpen(): boolean;
+  /** Keeps the screen out of the app switcher, until the returned function is called. */
+  hideFromSwitcher?(): () => void;
   /** Has a browser ask before it closes the tab on unsaved work. Returns the way to stop. */
   guardExit?(hasUnsavedWork: () => boolean): () => void;
 }

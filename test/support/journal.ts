@@ -1,4 +1,4 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createJournal, openContext, type Journal } from '@/core';
@@ -79,6 +79,12 @@ export async function openLibrary({ folder = tempFolder(), unlimited = true, now
     faults,
     statements,
     close: async () => (closed ? undefined : ((closed = true), journal.close())),
+    /** Opens a copy of this library, which must be closed. */
+    copy() {
+      const copy = tempFolder();
+      cpSync(folder, copy, { recursive: true });
+      return openLibrary({ folder: copy, unlimited: false, now: time.now });
+    },
     async reopen() {
       faults.heal();
       await library.close();

@@ -7,6 +7,7 @@ export type Keyring = ReturnType<typeof createKeyring>;
 /** The private keys that the writer has unlocked. They are only ever in memory. */
 export function createKeyring(codec: Codec) {
   const keys = new Map<string, CryptoKeyPair>();
+  let hasOwn = false;
 
   async function open(
     keyId: string,
@@ -38,8 +39,17 @@ export function createKeyring(codec: Codec) {
   return {
     open,
     openBody,
-    isUnlocked: () => keys.size > 0,
-    add: (keyId: string, key: CryptoKeyPair) => void keys.set(keyId, key),
-    clear: () => keys.clear(),
+    /** Whether the library's own password has been given. Another library's does not count. */
+    isUnlocked: () => hasOwn,
+    has: (keyId: string) => keys.has(keyId),
+    size: () => keys.size,
+    add(keyId: string, key: CryptoKeyPair, isOwn: boolean) {
+      keys.set(keyId, key);
+      hasOwn ||= isOwn;
+    },
+    clear() {
+      keys.clear();
+      hasOwn = false;
+    },
   };
 }

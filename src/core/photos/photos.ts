@@ -47,7 +47,7 @@ export function createPhotos(context: Context) {
     const photo = await find(id);
     if (!photo?.localPath) return refuse('missing');
     // Its file is encrypted a moment after its page is locked.
-    if (photo.locked && !keyring.isUnlocked()) return refuse('locked');
+    if (photo.locked && !photo.keyId && !keyring.isUnlocked()) return refuse('locked');
     const file = await ports.files.read(photo.localPath);
     if (!file)
       return (await find(id))?.localPath === photo.localPath ? refuse('missing') : read(id);
@@ -85,7 +85,7 @@ export function createPhotos(context: Context) {
     const page = await findPage(db, pageId);
     if (!page) return refuse('missing');
     const photo = { id: ports.crypto.randomUUID(), width: jpeg.width, height: jpeg.height };
-    const key = page.locked ? await sealingKey(db) : null;
+    const key = page.locked ? await sealingKey(db, pageId) : null;
     const subject = { kind: 'photo', id: photo.id } as const;
     const file = key ? await seal(ports.codec, key, subject, jpeg.bytes) : jpeg.bytes;
 

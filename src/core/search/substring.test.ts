@@ -58,6 +58,8 @@ const WRITES: Record<string, (world: World) => Promise<unknown>> = {
   restore: ({ library, id }) => library.trash.restore([id]),
   destroy: ({ library }) => library.trash.empty(),
   tidy: ({ library }) => library.tidy(),
+  lock: ({ library, id }) => library.lock.lockPages([id]),
+  unlock: ({ library, id }) => library.lock.unlockPages([id]),
 };
 
 const steps = fc.array(
@@ -76,6 +78,7 @@ test('results equal a plain substring check over folded text, in order, after an
       const library = await openLibrary();
       const { bookmarkId } = await library.addBook();
       await library.addPage(bookmarkId, 'First');
+      await library.lock.createPassword('password');
       const records = library.context.db.selectFrom('records').where('kind', '=', 'page');
 
       for (const [write, n, page, typed] of steps) {

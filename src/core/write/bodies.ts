@@ -1,4 +1,3 @@
-import { once } from 'es-toolkit';
 import type { Db } from '../db/connect';
 import type { BodiesTable } from '../db/schema/records';
 import { upsert } from '../db/upsert';
@@ -27,7 +26,6 @@ export async function storeBodies(
   codec: Codec,
   changes: Change[],
 ): Promise<(Change & Derived)[]> {
-  const key = once(() => sealingKey(db));
   const rows: BodiesTable[] = [];
   const stored: (Change & Derived)[] = [];
 
@@ -49,7 +47,12 @@ export async function storeBodies(
       const { plainText, photoIds } =
         body.keyId === null ? digest(data) : { plainText: '', photoIds: body.photoIds };
       const row = mustSeal
-        ? { pageId, origin, plainText: '', ...(await sealBody(codec, await key(), pageId, data)) }
+        ? {
+            pageId,
+            origin,
+            plainText: '',
+            ...(await sealBody(codec, await sealingKey(db, pageId), pageId, data)),
+          }
         : { pageId, origin, plainText, keyId: body.keyId, data };
       rows.push(row);
       bodies.set(origin, { keyId: row.keyId, photoIds });

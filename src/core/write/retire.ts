@@ -33,8 +33,9 @@ export async function retireOldContents(
     }
     const wasReadable = !before.record.lock.value || old.some(({ body }) => !body?.keyId);
     const named = new Set(photoIdsOf(record));
-    if (isErased) erased.push(record.id);
-    else if (record.lock.value && wasReadable) sealed.push(record.id);
+    // A page that never held anything leaves nothing to clean.
+    if (isErased && !before.row.blank) erased.push(record.id);
+    if (!isErased && record.lock.value && wasReadable) sealed.push(record.id);
     if (isErased || photoIdsOf(before.record).some((id) => !named.has(id)))
       loosened.push(record.id);
   }

@@ -1,13 +1,20 @@
+import { sql } from 'kysely';
 import { seal, type PublicKey } from '../crypto/seal';
 import { listOf, type Db } from '../db/connect';
 import type { Codec } from '../ports';
 
-/** The key that locked pages are encrypted to: the oldest unretired one, else any that is left. */
-export async function sealingKey(db: Db): Promise<PublicKey> {
+/**
+ * The key that a locked page is encrypted to: the oldest unretired one. If all are retired, the
+ * page's own, since the others' passwords may be forgotten.
+ */
+export async function sealingKey(db: Db, pageId: string): Promise<PublicKey> {
   return db
     .selectFrom('keys')
     .select(['id', 'publicKey'])
     .orderBy('retired')
+    .orderBy(
+      sql`retired and id not in (select keyId from bodies where pageId = ${pageId} and keyId is not null)`,
+    )
     .orderBy('createdAt')
     .orderBy('id')
     .executeTakeFirstOrThrow(() => new Error('A page cannot be locked without a key'));
@@ -27,12 +34,11 @@ export async function sealVersions(db: Db, codec: Codec, pageIds: string[]): Pro
     .where('pageId', 'in', listOf(pageIds))
     .where('keyId', 'is', null)
     .execute();
-  if (readable.length === 0) return;
-  const key = await sealingKey(db);
+
   for (const { id, pageId } of readable) {
     const version = db.selectFrom('versions').select('data').where('id', '=', id);
     const { data } = await version.executeTakeFirstOrThrow();
-    const sealed = await sealBody(codec, key, pageId, data);
+    const sealed = await sealBody(codec, await sealingKey(db, pageId), pageId, data);
     await db.updateTable('versions').set(sealed).where('id', '=', id).execute();
   }
 }

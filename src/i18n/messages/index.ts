@@ -1,6 +1,7 @@
 import { common } from './common';
 import { library } from './library';
+import { lock } from './lock';
 import { page } from './page';
 import { search } from './search';
 
-export const MESSAGES = { ...common, ...library, ...page, ...search };
+export const MESSAGES = { ...common, ...library, ...lock, ...page, ...search };

@@ -16,6 +16,7 @@ import { ReorderList, type ListHandle } from '@/design/ReorderList';
 import { Text } from '@/design/Text';
 import { space } from '@/design/theme';
 import { useWords } from '@/i18n';
+import { useLockItems } from '../lock/useLockItems';
 import { useApp } from '../shared/app';
 import { useDialogs } from '../shared/dialogs';
 import { openPage } from '../shared/navigation';
@@ -45,6 +46,7 @@ export function PageList({ ref, bookmarkId, outline, selection, onSelection }: P
   const { cards, margin } = useLayout();
   const { menu } = useDialogs();
   const actions = useItemActions();
+  const locks = useLockItems();
   const act = useAct();
   const list = useRef<ListHandle>(null);
   const [windows] = useState(() => createWindows(journal, bookmarkId));
@@ -82,6 +84,7 @@ export function PageList({ ref, bookmarkId, outline, selection, onSelection }: P
     menu(titleOf(t, 'page', page), [
       actions.pinItem(page),
       ...(isManual ? actions.shiftItems(page.id, position, groupAt(position)) : []),
+      locks.itemFor(page),
       actions.moveItem(page.id),
       actions.deleteItem(() => actions.remove([page.id])),
     ]);

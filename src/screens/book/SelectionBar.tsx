@@ -3,6 +3,7 @@ import { Button, IconButton } from '@/design/Button';
 import { TopBar } from '@/design/Screen';
 import { Text } from '@/design/Text';
 import { useWords } from '@/i18n';
+import { useLockItems } from '../lock/useLockItems';
 import { useJournal } from '../shared/app';
 import { useDialogs } from '../shared/dialogs';
 import { useItemActions } from '../shared/useItemActions';
@@ -23,6 +24,7 @@ export function SelectionBar({ selection: { bookmarkId, ids }, total, onChange }
   const { t } = useWords();
   const { menu } = useDialogs();
   const actions = useItemActions();
+  const locks = useLockItems();
   const hasAll = ids.size >= total;
   const count = t('selected', { count: ids.size });
 
@@ -38,6 +40,8 @@ export function SelectionBar({ selection: { bookmarkId, ids }, total, onChange }
   const openMenu = () =>
     menu(count, [
       { label: t('moveTo'), icon: 'folderInput', run: withPages(actions.movePages) },
+      { label: t('lockPage'), icon: 'lock', run: withPages(locks.lockPages) },
+      { label: t('removeLock'), icon: 'lockOpen', run: withPages(locks.unlockPages) },
       actions.deleteItem(withPages(actions.remove)),
     ]);
 

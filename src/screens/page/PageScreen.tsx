@@ -1,6 +1,7 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { Screen } from '@/design/Screen';
+import { Gate } from '../lock/Gate';
 import { useApp, useLive } from '../shared/app';
 import { Missing } from '../shared/navigation';
 
@@ -31,9 +32,16 @@ function OpenPage({ id, find }: { id: string; find?: string }) {
   // By the time the page has been read, the effect above holds its draft.
   const draft = page && drafts.find(id);
   if (!page || !draft) return <Screen />;
+  const bar = <PageBar page={page} />;
   return (
     <Screen>
-      {isFocused ? <Writing page={page} draft={draft} find={find} /> : <PageBar page={page} />}
+      {isFocused ? (
+        <Gate page={page} frame={bar}>
+          <Writing page={page} draft={draft} find={find} />
+        </Gate>
+      ) : (
+        bar
+      )}
     </Screen>
   );
 }

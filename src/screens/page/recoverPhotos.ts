@@ -1,10 +1,9 @@
-import type { App } from '../shared/app';
+import type { PickedPhotos } from '../device';
 import { addPhotos } from './addPhotos';
+import type { Drafts } from './drafts';
 
 /** Android may end the app while its camera or picker is open. The photos then reach their page now. */
-export async function recoverPhotos({ device, drafts }: App) {
-  const picked = await device.photoPicker.recover();
-  if (!picked) return undefined;
+export async function recoverPhotos(drafts: Drafts, picked: PickedPhotos & { pageId: string }) {
   const { draft, release } = drafts.hold(picked.pageId);
   try {
     const loaded = await draft.load();

@@ -5,6 +5,7 @@ import { Screen, ScreenTitle, TopBar } from '@/design/Screen';
 import { Text } from '@/design/Text';
 import { space } from '@/design/theme';
 import { useWords } from '@/i18n';
+import { LockSection } from '../lock/LockSection';
 import { BackButton } from '../shared/navigation';
 import { GeneralSection } from './GeneralSection';
 
@@ -19,6 +20,7 @@ export function SettingsScreen() {
       <ScrollView
         contentContainerStyle={[styles.content, { paddingHorizontal: margin, paddingBottom }]}
       >
+        <LockSection />
         <GeneralSection />
         <Text variant="caption" tone="muted" style={styles.note}>
           {t('privacyNote')} {Platform.OS === 'ios' && t('deviceBackupNote')}

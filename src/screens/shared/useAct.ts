@@ -1,5 +1,6 @@
 import { isDiskFull, type Refusal } from '@/core';
 import { useWords, type MessageKey } from '@/i18n';
+import { usePasswords } from '../lock/usePasswords';
 import { useDialogs } from './dialogs';
 
 const REFUSALS: Record<string, MessageKey> = { missing: 'missing', damaged: 'damaged' };
@@ -13,11 +14,14 @@ const isRefusal = (value: unknown): value is Refusal<string> =>
 export function useAct() {
   const { t } = useWords();
   const dialogs = useDialogs();
+  const passwords = usePasswords();
 
   return async function act<T>(work: () => Promise<T>): Promise<Accepted<T> | null> {
     try {
       const result = await work();
       if (!isRefusal(result)) return result as Accepted<T>;
+      if (result.reason === 'cancelled') return null;
+      if (result.reason === 'locked') return (await passwords.unlock()) ? await act(work) : null;
       dialogs.toast(t(REFUSALS[result.reason] ?? 'errorTitle'));
     } catch (error) {
       if (isDiskFull(error)) dialogs.toast(t('diskFull'));

@@ -7,6 +7,7 @@ import { OverlayHost } from '@/design/Overlays';
 import { EmptyState, Screen } from '@/design/Screen';
 import { useWords } from '@/i18n';
 import type { Device } from '../device';
+import { Privacy } from '../lock/Privacy';
 import { createDrafts } from '../page/drafts';
 import { AppContext, useJournal, useLive, type App } from '../shared/app';
 import { createPlaces } from '../shared/places';
@@ -85,7 +86,7 @@ function Opened() {
   return (
     <Look settings={settings}>
       <Boundary>
-        <OverlayHost>
+        <OverlayHost above={<Privacy />}>
           <Boundary>
             <Shell />
           </Boundary>

@@ -10,13 +10,13 @@ const SETTLE_MS = 300;
 
 /** What the app does when it starts, leaves the screen and comes back. */
 export function useLifecycle(): void {
-  const app = useApp();
   const act = useAct();
-  const { journal, device, drafts } = app;
+  const { journal, device, drafts } = useApp();
 
   const afterLaunch = useEffectEvent(async () => {
     // First, or tidying would discard the blank page that the photos were picked for.
-    await act(() => recoverPhotos(app));
+    const picked = await device.photoPicker.recover().catch(console.error);
+    if (picked) await act(() => recoverPhotos(drafts, picked));
     warmEditor();
     await journal.tidy();
   });

@@ -37,6 +37,31 @@ jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
   getPendingResultAsync: jest.fn(async () => null),
 }));
+jest.mock('expo-local-authentication', () => ({
+  hasHardwareAsync: async () => true,
+  isEnrolledAsync: jest.fn(async () => true),
+  authenticateAsync: jest.fn(async () => ({ success: true })),
+}));
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    items,
+    setItemAsync: async (name, value) => items.set(name, value),
+    getItemAsync: async (name) => items.get(name) ?? null,
+    deleteItemAsync: async (name) => items.delete(name),
+  };
+});
+jest.mock('expo-screen-capture', () => {
+  const screen = { hidden: false };
+  const set = (hidden) => async () => Object.assign(screen, { hidden });
+  return {
+    screen,
+    preventScreenCaptureAsync: set(true),
+    allowScreenCaptureAsync: set(false),
+    enableAppSwitcherProtectionAsync: set(true),
+    disableAppSwitcherProtectionAsync: set(false),
+  };
+});
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-image', () => ({ Image: require('react-native').View }));
 jest.mock('react-native-keyboard-controller', () =>

@@ -6,6 +6,8 @@ export interface KeysTable {
   retired: Flag;
   /** A raw P-256 point, in base64. */
   publicKey: string;
+  /** The whole `KeyRecord`, as JSON. */
+  state: string;
 }
 
 export interface KeyTables {
@@ -17,6 +19,8 @@ export const keysV1 = [
     id text primary key,
     createdAt integer not null,
     retired integer not null,
-    publicKey text not null
+    publicKey text not null,
+    state text not null
   ) strict`,
+  `create index lockedPages on records (id) where locked = 1`,
 ];

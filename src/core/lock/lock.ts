@@ -1,0 +1,169 @@
+import { chunk } from 'es-toolkit';
+import { sql } from 'kysely';
+import { topics, type LiveQuery } from '../db/changes';
+import { listOf } from '../db/connect';
+import type { Photos } from '../photos/photos';
+import { setFields } from '../record/acts';
+import { ok, refuse, type Job } from '../result';
+import type { Indexer } from '../search/indexer';
+import type { Context } from '../write/context';
+import { addCleaning } from './cleaning';
+import { currentKey, KEYS, loadKeys, putKeys } from './keys';
+import { createPasswords } from './passwords';
+import { createReformer } from './reform';
+import { createSession } from './session';
+
+export interface LockStatus {
+  /** The current key's id; null while there is no app password. */
+  keyId: string | null;
+  /** The newest key, retired or not, for pages that outlived their password's removal. */
+  lastKeyId: string | null;
+  deviceUnlock: 'on' | 'off' | 'unavailable';
+}
+
+const PAGES_A_STEP = 20;
+
+export function createLock(context: Context, photos: Photos, indexer: Indexer) {
+  const { db, write, ports, keyring, chores } = context;
+  const session = createSession(context);
+  const passwords = createPasswords(context, session);
+  const reformer = createReformer(context, photos);
+  chores.add({ after: [], delay: 0, run: session.eraseStrayCopy });
+  chores.add({ after: [KEYS], delay: 500, run: moveToCurrentKey });
+  addCleaning(context, photos, reformer, indexer);
+
+  /** The keys that the texts, versions and photos of these pages are encrypted to. */
+  async function keysOf(pageIds: ReturnType<typeof listOf<string>>) {
+    const from = (table: string) =>
+      sql`select pageId, keyId from ${sql.table(table)} where pageId in ${pageIds} and keyId is not null`;
+    const query = sql<{
+      pageId: string;
+      keyId: string;
+    }>`${from('bodies')} union ${from('versions')} union ${from('photos')}`;
+    return (await query.execute(db)).rows;
+  }
+  const LOCKED_PAGES = sql<string>`(select id from records indexed by lockedPages where locked = 1)`;
+
+  /** A page from another library takes this one's key once both passwords have been given. */
+  async function moveToCurrentKey(stopping: () => boolean) {
+    if (keyring.size() < 2) return;
+    const current = await currentKey(db);
+    if (!current || !keyring.has(current.id)) return;
+    const foreign = (await keysOf(LOCKED_PAGES)).filter(
+      ({ keyId }) => keyId !== current.id && keyring.has(keyId),
+    );
+    for (const { pageId } of foreign) if (!stopping()) await reformer.reformPage(pageId, current);
+  }
+
+  /** It needs no password, since anything can be encrypted to the public key. */
+  async function lockPages(ids: string[], job: Job = {}) {
+    if (!(await currentKey(db))) return refuse('no-password');
+    for (const [step, batch] of chunk(ids, PAGES_A_STEP).entries()) {
+      if (job.signal?.aborted) break;
+      job.onProgress?.(step * PAGES_A_STEP, ids.length);
+      await write((write) =>
+        write.update(batch, (record) =>
+          record.kind === 'page' && !record.lock.value
+            ? setFields(record, { lock: true }, write)
+            : record,
+        ),
+      );
+      await ports.clock.breathe();
+    }
+    return ok();
+  }
+
+  /** One page that cannot be opened stays locked, and does not stop the rest. */
+  async function unlockPages(ids: string[], job: Job = {}) {
+    const locked = await db
+      .selectFrom('records')
+      .select(['id', 'locked'])
+      .where('id', 'in', listOf(ids))
+      .execute();
+    const pages = locked.filter((page) => page.locked);
+    let reason: 'locked' | 'damaged' | 'cancelled' | undefined;
+    for (const [done, { id }] of pages.entries()) {
+      if (job.signal?.aborted) return refuse('cancelled');
+      job.onProgress?.(done, pages.length);
+      const result = await reformer.reformPage(id, null);
+      if (!result.ok) reason ??= result.reason;
+      await ports.clock.breathe();
+    }
+    return reason ? refuse(reason) : ok();
+  }
+
+  /** Unlocks every page, the trashed too, and only then retires the key. */
+  async function removePassword(password: string, job?: Job) {
+    const opened = await passwords.verify(password);
+    if (!opened.ok) return opened;
+    const { id } = opened.value.key;
+    const own = (await keysOf(LOCKED_PAGES)).filter(({ keyId }) => keyId === id);
+    const unlocked = await unlockPages(
+      own.map(({ pageId }) => pageId),
+      job,
+    );
+    // Pages that are damaged or under another key stay locked, and open with their own password.
+    if (!unlocked.ok && (unlocked.reason === 'cancelled' || !keyring.has(id)))
+      return refuse('cancelled');
+    await write(async (write) =>
+      putKeys(
+        write,
+        (await loadKeys(write.db)).map((key) => ({ ...key, retired: true })),
+      ),
+    );
+    await session.setDeviceCopy(null);
+    session.relock();
+    return ok();
+  }
+
+  /** A key that these pages need and that is not unlocked; null if they can all be opened. */
+  async function missingKey(ids: string[]): Promise<string | null> {
+    return (await keysOf(listOf(ids))).find(({ keyId }) => !keyring.has(keyId))?.keyId ?? null;
+  }
+
+  async function readStatus(): Promise<LockStatus> {
+    const device = (await session.isDeviceUnlockOn())
+      ? 'on'
+      : (await ports.vault?.isAvailable())
+        ? 'off'
+        : 'unavailable';
+    const lastKeyId = (await loadKeys(db)).at(-1)?.id ?? null;
+    return { keyId: (await currentKey(db))?.id ?? null, lastKeyId, deviceUnlock: device };
+  }
+
+  return {
+    status: (): LiveQuery<LockStatus> => ({ key: KEYS, topics: [KEYS], read: readStatus }),
+    gate: (pageId: string): LiveQuery<string | null> => ({
+      key: `gate:${pageId}`,
+      topics: [KEYS, topics.record(pageId)],
+      read: () => missingKey([pageId]),
+    }),
+    missingKey,
+    /** Whether any key is in memory, this very moment. */
+    isOpen: () => keyring.size() > 0,
+    onChange: (listener: () => void) => context.changes.subscribe([KEYS], listener),
+    lockPages,
+    unlockPages,
+
+    createPassword: passwords.create,
+    changePassword: passwords.change,
+    resetPassword: passwords.reset,
+    removePassword,
+    waitLeft: passwords.waitLeft,
+
+    async unlock(password: string, keyId?: string) {
+      const opened = await passwords.verify(password, keyId);
+      return opened.ok ? ok() : opened;
+    },
+    unlockWithDevice: session.unlockWithDevice,
+    relock: session.relock,
+
+    async turnOnDeviceUnlock(password: string) {
+      const opened = await passwords.verify(password);
+      if (!opened.ok) return opened;
+      await session.setDeviceCopy({ keyId: opened.value.key.id, secret: opened.value.secret });
+      return ok();
+    },
+    turnOffDeviceUnlock: () => session.setDeviceCopy(null),
+  };
+}

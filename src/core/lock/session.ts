@@ -1,0 +1,71 @@
+import { cipherSuite } from '../crypto/seal';
+import { localValue } from '../db/local';
+import type { Bytes } from '../ports';
+import type { Context } from '../write/context';
+import { currentKey, KEYS, type KeyRecord } from './keys';
+
+/** The id of the key that has a copy in the device's secure store. */
+const deviceKeyId = localValue<string | null>('deviceKey', null);
+
+export type Session = ReturnType<typeof createSession>;
+
+/** An unlock, from a password or from the device, until the app goes to the background. */
+export function createSession({ db, write, ports, keyring, changes }: Context) {
+  const { codec, vault } = ports;
+  let relocks = 0;
+
+  /** Gives the way to finish an unlock that begins now. A relock meanwhile voids it. */
+  function begin() {
+    const began = relocks;
+    return async (key: KeyRecord, secret: Bytes): Promise<boolean> => {
+      const { kem } = await cipherSuite();
+      const pair = {
+        privateKey: await kem.deserializePrivateKey(secret),
+        publicKey: await kem.deserializePublicKey(codec.fromBase64(key.publicKey)),
+      };
+      const current = await currentKey(db);
+      if (began !== relocks) return false;
+      keyring.add(key.id, pair, !current || current.id === key.id);
+      changes.announce([KEYS]);
+      return true;
+    };
+  }
+
+  function relock() {
+    relocks += 1;
+    keyring.clear();
+    changes.announce([KEYS]);
+  }
+
+  async function isDeviceUnlockOn(): Promise<boolean> {
+    const keyId = await deviceKeyId.read(db);
+    return keyId !== null && keyId === (await currentKey(db))?.id;
+  }
+
+  async function setDeviceCopy(copy: { keyId: string; secret: Bytes } | null): Promise<void> {
+    await (copy ? vault?.keep(`${codec.toBase64(copy.secret)} ${copy.keyId}`) : vault?.erase());
+    await write(async (write) => {
+      await deviceKeyId.write(write, copy?.keyId ?? null);
+      write.touch(KEYS);
+    });
+  }
+
+  /** False, with no prompt, where only the password works. */
+  async function unlockWithDevice(prompt: string): Promise<boolean> {
+    const finish = begin();
+    const key = await currentKey(db);
+    if (!key || !(await isDeviceUnlockOn()) || !(await vault?.isAvailable())) return false;
+    const copy = await vault?.release(prompt);
+    // A library restored to a new phone comes without the copy.
+    return copy?.endsWith(` ${key.id}`)
+      ? finish(key, codec.fromBase64(copy.split(' ')[0]!))
+      : false;
+  }
+
+  /** On iOS a copy can outlive the app, and another device can retire its key. */
+  async function eraseStrayCopy(): Promise<void> {
+    if (!(await isDeviceUnlockOn())) await vault?.erase();
+  }
+
+  return { begin, relock, isDeviceUnlockOn, setDeviceCopy, unlockWithDevice, eraseStrayCopy };
+}

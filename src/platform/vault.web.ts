@@ -1,0 +1,4 @@
+import type { Vault } from '@/core/ports';
+
+/** A browser has nowhere safe for a key, so there only the password works. */
+export const vault: Vault | undefined = undefined;

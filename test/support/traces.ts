@@ -1,0 +1,36 @@
+import { value, type Library } from './journal';
+import { seascape } from './pictures';
+
+/** What a marked page leaves in a library's files: its words, and the index's tokens of them. */
+export const MARKS = {
+  phrase: 'quince marmalade',
+  oldVersion: 'lapsang souchong',
+  rare: '鱻',
+  token: 'ㅜㅔㄹㄱ',
+};
+
+export async function writeMarkedPage(library: Library, bookmarkId: string) {
+  await library.addPage(bookmarkId, { title: 'Neighbour', text: 'Stays readable' });
+  const id = await library.addPage(bookmarkId, { title: 'Letter', text: MARKS.oldVersion });
+  await library.tidy();
+  await library.writePage(id, { text: `${MARKS.phrase} ${MARKS.rare}` });
+  await library.tidy();
+  const [photoId] = await library.writePage(id, {
+    text: `${MARKS.phrase} 쀍 ${MARKS.rare}`,
+    photos: [await seascape()],
+  });
+  await library.tidy();
+  const middle = ({ bytes }) => Buffer.from(bytes.slice(-200, -150));
+  const photo = {
+    photo: middle(value(await library.photos.read(photoId))),
+    thumbnail: middle(value(await library.photos.thumbnail(photoId))),
+  };
+  return { id, photo };
+}
+
+/** The names of the marks that some bytes hold. */
+export function traceOf(bytes: Buffer, more: Record<string, Buffer | string>): string[] {
+  return Object.entries({ ...MARKS, ...more }).flatMap(([name, mark]) =>
+    bytes.includes(mark) ? name : [],
+  );
+}
