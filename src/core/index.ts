@@ -14,6 +14,8 @@ import type { Ports } from './ports';
 import { createIndexer } from './search/indexer';
 import { createSearch } from './search/search';
 import { createSettings } from './settings/settings';
+import { createConflicts } from './sync/conflicts';
+import { createSync } from './sync/sync';
 import { createTrash } from './trash/trash';
 import type { Context } from './write/context';
 import { createHolds } from './write/holds';
@@ -35,6 +37,8 @@ export type { Hit, SearchRequest } from './search/search';
 export type { Highlighted } from './text/match';
 export { digest } from './document/document';
 export type { Settings } from './settings/settings';
+export type { Rival } from './sync/conflicts';
+export type { Sync, SyncProblem, SyncStatus } from './sync/sync';
 export type { TrashItem } from './trash/items';
 
 export type Journal = ReturnType<typeof createJournal>;
@@ -70,6 +74,7 @@ export function createJournal(context: Context) {
   const photos = createPhotos(context);
   const indexer = createIndexer(context);
   const trash = createTrash(context, planAllows, photos.sweep);
+  const sync = ports.cloud && createSync(context, ports.cloud, photos.files);
 
   return {
     watch: changes.watch,
@@ -81,6 +86,8 @@ export function createJournal(context: Context) {
     search: createSearch(context, indexer),
     lock: createLock(context, photos, indexer),
     settings: createSettings(context),
+    sync,
+    conflicts: createConflicts(context),
 
     /** Purges the trash and finishes all background work. Call it on launch and on foreground. */
     async tidy(): Promise<void> {
@@ -90,6 +97,7 @@ export function createJournal(context: Context) {
     },
 
     async close(): Promise<void> {
+      await sync?.close();
       await chores.stop();
       // An empty transaction waits its turn behind those under way.
       await context.write(async () => {});

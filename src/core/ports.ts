@@ -1,3 +1,5 @@
+import type { Cloud } from './cloud';
+
 /** Everything the core needs from the machine it runs on. `src/platform` has the adapters. */
 export interface Ports {
   sql: Sql;
@@ -11,6 +13,8 @@ export interface Ports {
   clock: Clock;
   /** Absent where the device cannot guard a secret. */
   vault?: Vault;
+  /** Absent where nothing syncs, as on the command line. */
+  cloud?: Cloud;
   /** Receives a failure of background work, which has no caller to throw to. */
   report(error: unknown): void;
 }

@@ -18,35 +18,38 @@ const inForm = (record: JournalRecord, keyId: string | null) => ({
 });
 const tea = edit(blankRecord('p', 'page', 1), text('tea'), by('a', 1));
 
-test('three copies with any history merge alike in any order, and repeats change nothing', () => {
+test('three copies with any history merge alike in any order, and repeats change nothing', async () => {
   const step = fc.record({ device: fc.nat(2), act: fc.nat(7), other: fc.nat(2), now: fc.nat(50) });
-  const histories = fc.property(fc.array(step, { maxLength: 30, size: 'max' }), (steps) => {
-    const copies = [tea, tea, blankRecord('p', 'page', 0)];
-    for (const { device, act, other, now } of steps) {
-      const [own, author] = [copies[device], by('abc'[device], now)];
-      copies[device] = [
-        () => edit(own, text(`${now}`), author, own.contents[0]?.origin),
-        () => markTrashed(own, { at: now, withParent: other === 0 }),
-        () => renew(own, author),
-        () => erase(own),
-        () => setFields(own, { pin: other === 0, order: now }, author),
-        () => setFields(own, { lock: other !== 0 }, author),
-        () => merge(own, copies[other]),
-        () => merge(copies[other], own),
-      ][act]();
-    }
-    const [a, b, c] = copies;
-    const all = merge(merge(a, b), c);
-    for (const same of [
-      merge(a, merge(b, c)),
-      merge(c, merge(b, a)),
-      merge(all, b),
-      merge(all, all),
-    ]) {
-      expect(isSameRecord(same, all)).toBe(true);
-    }
-  });
-  fc.assert(histories, { seed: 9, numRuns: 500 });
+  const histories = fc.asyncProperty(
+    fc.array(step, { maxLength: 30, size: 'max' }),
+    async (steps) => {
+      const copies = [tea, tea, blankRecord('p', 'page', 0)];
+      for (const { device, act, other, now } of steps) {
+        const [own, author] = [copies[device], by('abc'[device], now)];
+        copies[device] = [
+          () => edit(own, text(`${now}`), author, own.contents[0]?.origin),
+          () => markTrashed(own, { at: now, withParent: other === 0 }),
+          () => renew(own, author),
+          () => erase(own),
+          () => setFields(own, { pin: other === 0, order: now }, author),
+          () => setFields(own, { lock: other !== 0 }, author),
+          () => merge(own, copies[other]),
+          () => merge(copies[other], own),
+        ][act]();
+      }
+      const [a, b, c] = copies;
+      const all = merge(merge(a, b), c);
+      for (const same of [
+        merge(a, merge(b, c)),
+        merge(c, merge(b, a)),
+        merge(all, b),
+        merge(all, all),
+      ]) {
+        expect(isSameRecord(same, all)).toBe(true);
+      }
+    },
+  );
+  await fc.assert(histories, { seed: 9, numRuns: 500 });
 });
 
 test('an edit replaces what it saw, and stands beside what it did not', () => {

@@ -9,7 +9,7 @@ export type KeyOrder = readonly string[];
 
 /** Of two forms of one text or photo, the one with the lower rank wins. */
 export function formRank(keyId: string | null, locked: boolean, keys: KeyOrder): number {
-  if (keyId === null) return locked ? Infinity : -1;
+  if (keyId === null) return locked ? keys.length + 1 : -1;
   return keys.includes(keyId) ? keys.indexOf(keyId) : keys.length;
 }
 
@@ -23,7 +23,7 @@ export function mergeRecords(a: JournalRecord, b: JournalRecord, keys: KeyOrder)
   const bestBody = (origin: string): Body | undefined =>
     minBy(
       forms[origin]!.flatMap(({ body }) => body ?? []),
-      ({ keyId }) => Math.min(formRank(keyId, locked, keys), keys.length + 1),
+      ({ keyId }) => formRank(keyId, locked, keys),
     );
 
   const survivors = groupBy([...surviving(a, b), ...surviving(b, a)], ({ stamp }) => stamp);

@@ -2,8 +2,14 @@ import type { Flag } from './records';
 
 /** What this device knows of the cloud. All of it can be dropped and learned again. */
 export interface SyncTables {
-  /** The batches that were taken in whole. `weight` counts what no later batch has replaced. */
-  cloudBatches: { ref: string; weight: number };
+  /** The batches that were taken in whole. */
+  cloudBatches: {
+    ref: string;
+    /** The characters of the records that no later batch has. */
+    weight: number;
+    /** Set once this device has sent all its records again, so that it may be removed. */
+    replaced: Flag;
+  };
   /** Which batch holds a copy of which record or key record. */
   cloudCopies: {
     batch: string;
@@ -31,8 +37,8 @@ const checkPhoto = `begin
 end`;
 
 export const syncV1 = [
-  `create table cloudBatches (ref text primary key, weight integer not null) strict`,
-  `create index batchesByWeight on cloudBatches (weight)`,
+  `create table cloudBatches (ref text primary key, weight integer not null, replaced integer not null) strict`,
+  `create index batchesByWeight on cloudBatches (replaced, weight)`,
   `create table cloudCopies (
     batch text not null,
     id text not null,

@@ -1,0 +1,107 @@
+// Decides what has to happen to a page's photos, from what this device and the cloud hold.
+import { groupBy, minBy } from 'es-toolkit';
+import { sql } from 'kysely';
+import { listOf, type Db } from '../db/connect';
+import { upsert } from '../db/upsert';
+import { loadKeys } from '../lock/keys';
+import { formRank, type KeyOrder } from '../record/merge';
+import { photoIdsOf } from '../record/record';
+import type { Stored } from '../write/change';
+import type { Label } from './wire';
+
+export type LocalPhoto = Label & { localPath: string };
+export type CloudPhoto = Label & { ref: string };
+
+export interface PhotoPlan {
+  pageId: string;
+  /** One that comes from the cloud is a readable file of a locked page, to be sent encrypted. */
+  uploads: (LocalPhoto | CloudPhoto)[];
+  downloads: CloudPhoto[];
+  removals: string[];
+  /** The page names a photo that is here and that the cloud has in no form. */
+  blocksPush: boolean;
+  /** The page is deleted forever, and its photos go once the cloud knows that. */
+  awaitsPush: boolean;
+}
+
+export async function checkPages(db: Db, pages: { pageId: string }[]): Promise<void> {
+  await upsert(
+    db,
+    'photoChecks',
+    ['pageId'],
+    pages.map(({ pageId }) => ({ pageId })),
+  );
+}
+
+/** Has the photos of these records looked at, where they have any here or in the cloud. */
+export async function checkPhotosOf(db: Db, pageIds: string[]): Promise<void> {
+  const ids = listOf(pageIds);
+  await sql`
+    insert or ignore into photoChecks
+    select pageId from photos where pageId in ${ids}
+    union select pageId from cloudPhotos where pageId in ${ids}`.execute(db);
+}
+
+/** Gives a plan for each of these records that has any photo. */
+export async function planPhotos(db: Db, pages: Stored[]): Promise<PhotoPlan[]> {
+  const ids = listOf(pages.map(({ row }) => row.id));
+  const here = await db
+    .selectFrom('photos')
+    .select(['id', 'pageId', 'keyId', 'width', 'height', 'bytes', 'createdAt', 'localPath'])
+    .where('pageId', 'in', ids)
+    .where('localPath', 'is not', null)
+    .$narrowType<{ localPath: string }>()
+    .execute();
+  const rows = await db
+    .selectFrom('cloudPhotos')
+    .select(['ref', 'label'])
+    .where('pageId', 'in', ids)
+    .where('removed', '=', 0)
+    .execute();
+  if (here.length + rows.length === 0) return [];
+  const there = rows.map(({ ref, label }) => ({ ...(JSON.parse(label) as Label), ref }));
+  const byPage = <T extends Label>(photos: T[]) =>
+    groupBy(photos, ({ pageId }) => `page ${pageId}`);
+  const [local, cloud] = [byPage(here), byPage(there)];
+  const keys = (await loadKeys(db)).map(({ id }) => id);
+  return pages.flatMap((page) => {
+    const name = `page ${page.row.id}` as const;
+    if (!local[name] && !cloud[name]) return [];
+    return planPage(page, local[name] ?? [], cloud[name] ?? [], keys);
+  });
+}
+
+function planPage(
+  { record, row }: Stored,
+  here: LocalPhoto[],
+  there: CloudPhoto[],
+  keys: KeyOrder,
+): PhotoPlan {
+  const lists = { uploads: [], downloads: [], removals: [] };
+  const plan: PhotoPlan = { pageId: record.id, ...lists, blocksPush: false, awaitsPush: false };
+  if (record.contents.length === 0) {
+    if (row.pending === 0) plan.removals = there.map(({ ref }) => ref);
+    return { ...plan, awaitsPush: row.pending > 0 && there.length > 0 };
+  }
+
+  const locked = record.lock.value;
+  const rank = ({ keyId }: Label) => formRank(keyId, locked, keys);
+  const named = new Set(photoIdsOf(record));
+  for (const id of new Set([...named, ...there.map((photo) => photo.id)])) {
+    const local = here.find((photo) => photo.id === id);
+    const forms = there.filter((photo) => photo.id === id);
+    const best = minBy(forms, rank);
+    // A locked page's readable file is about to be encrypted, and then as good as the cloud's.
+    const localRank = !local ? Infinity : rank(locked && !local.keyId && best ? best : local);
+
+    if (locked && best?.keyId === null) plan.uploads.push(local ?? best);
+    else if (named.has(id) && local && (!best || localRank < rank(best))) plan.uploads.push(local);
+    else if (named.has(id) && best && rank(best) < localRank) plan.downloads.push(best);
+
+    if (local && !best) plan.blocksPush = true;
+    if (locked && best?.keyId) {
+      plan.removals.push(...forms.filter(({ keyId }) => !keyId).map(({ ref }) => ref));
+    }
+  }
+  return plan;
+}

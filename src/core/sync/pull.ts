@@ -1,0 +1,71 @@
+import { chunk } from 'es-toolkit';
+import type { Pulled } from '../cloud';
+import { BATCH, listOf } from '../db/connect';
+import type { Write } from '../write/writer';
+import { forgetBatches, noteBatch, unknownBatches } from './copies';
+import { checkPages } from './photoPlan';
+import { receive } from './receive';
+import { updateState, type Run } from './state';
+import { readLabel } from './wire';
+
+/** Takes in all that changed. The cursor moves with the last step of each pull, so a kill repeats at most one. */
+export async function pullAll(run: Run, start: string, thorough: boolean): Promise<void> {
+  const { cloud, db, write } = run;
+  const unknown = (refs: string[]) => unknownBatches(db, refs);
+  let cursor = start;
+  for (let done = 0, more = true; more; done++) {
+    const pulled = await cloud.pull(cursor, { thorough: thorough && done === 0, unknown });
+    const { batch, records, photos, removed } = pulled;
+    for (const some of chunk(records, BATCH)) {
+      const arrivals = some.map((record) => ({ ...record, batch }));
+      await write((write) => receive(write, arrivals));
+      await run.pause();
+    }
+    if (pulled.cursor !== cursor || photos.length + removed.length > 0) {
+      await write((write) => finishPull(write, pulled));
+    }
+    ({ cursor, more } = pulled);
+    await run.pause({ step: 'receiving', done, total: done + (pulled.left ?? Number(more)) });
+  }
+  await retryWaiting(run);
+}
+
+async function finishPull(write: Write, { batch, photos, removed, cursor }: Pulled) {
+  const { db } = write;
+  if (batch) await noteBatch(db, batch);
+  const labelled = photos.flatMap(({ ref, label }) => {
+    const pageId = readLabel(label)?.pageId;
+    return pageId ? { ref, pageId, label, removed: 0 as const } : [];
+  });
+  for (const rows of chunk(labelled, BATCH)) {
+    const insert = db.insertInto('cloudPhotos').values(rows);
+    const added = insert.onConflict((known) => known.doNothing()).returning('pageId');
+    await checkPages(db, await added.execute());
+  }
+  if (removed.length > 0) await noteRemoved(write, removed);
+  await updateState(write, { cursor });
+}
+
+export async function noteRemoved({ db }: Write, refs: string[]): Promise<void> {
+  await forgetBatches(db, refs);
+  const photos = db.updateTable('cloudPhotos').set({ removed: 1 }).where('ref', 'in', listOf(refs));
+  await checkPages(db, await photos.returning('pageId').execute());
+}
+
+async function retryWaiting({ db, write, pause }: Run): Promise<void> {
+  const waiting = await db.selectFrom('cloudWaiting').select('seq').orderBy('seq').execute();
+  for (const some of chunk(waiting, BATCH)) {
+    await write(async (write) => {
+      const rows = await write.db
+        .deleteFrom('cloudWaiting')
+        .where('seq', 'in', listOf(some.map(({ seq }) => seq!)))
+        .returningAll()
+        .execute();
+      const arrivals = rows.map(({ payload, tag, batch }) => {
+        return { payload, tag: tag ?? undefined, batch: batch ?? undefined };
+      });
+      await receive(write, arrivals);
+    });
+    await pause();
+  }
+}

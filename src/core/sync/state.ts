@@ -1,0 +1,50 @@
+import type { Cloud } from '../cloud';
+import { localValue } from '../db/local';
+import type { PhotoFiles } from '../photos/files';
+import type { Context } from '../write/context';
+
+export interface SyncState {
+  enabled: boolean;
+  /** The account that the cursor and the `cloud…` tables describe. */
+  account: string | null;
+  cursor: string | null;
+  lastSyncAt: number | null;
+  /** When to look at everything once more, since a first listing can miss the newest files. */
+  recheckAt: number | null;
+  /** Why sync turned itself off, until the writer has answered. */
+  stopped: 'wiped' | 'other-account' | null;
+}
+
+export const syncState = localValue<SyncState>('sync', {
+  enabled: false,
+  account: null,
+  cursor: null,
+  lastSyncAt: null,
+  recheckAt: null,
+  stopped: null,
+});
+
+export async function updateState(
+  write: Parameters<typeof syncState.write>[0],
+  next: Partial<SyncState>,
+): Promise<void> {
+  await syncState.write(write, { ...(await syncState.read(write.db)), ...next });
+}
+
+export interface Progress {
+  step: 'receiving' | 'sending' | 'photos';
+  done: number;
+  total: number;
+}
+
+/** What the steps of one run work with. */
+export interface Run extends Context {
+  cloud: Cloud;
+  photoFiles: PhotoFiles;
+  /** Called between steps. It lets the screen draw, and throws once the run must end. */
+  pause(progress?: Progress): Promise<void>;
+  /** Whether newer writing is waiting, which photos should give way to. */
+  isHurried(): boolean;
+  /** Whether this many photos may be moved now. */
+  mayTransfer(count: number): Promise<boolean>;
+}

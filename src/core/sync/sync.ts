@@ -1,0 +1,223 @@
+import { CloudError, type Cloud, type CloudFault } from '../cloud';
+import { topics, type LiveQuery } from '../db/changes';
+import { KEYS } from '../lock/keys';
+import type { PhotoFiles } from '../photos/files';
+import { entitlement } from '../plan/limits';
+import { isDiskFull, ok, refuse, type Result } from '../result';
+import type { Context } from '../write/context';
+import { createSchedule } from './schedule';
+import { syncState, updateState, type Progress, type Run, type SyncState } from './state';
+
+/** More photos than this are not moved over mobile data unasked. */
+const MANY_PHOTOS = 20;
+const TOPIC = 'sync';
+
+export type SyncProblem = CloudFault | 'disk-full';
+
+export interface SyncStatus extends Pick<SyncState, 'enabled' | 'lastSyncAt' | 'stopped'> {
+  service: Cloud['service'];
+  /** Whether the plan includes sync. */
+  allowed: boolean;
+  running: boolean;
+  progress: Progress | null;
+  problem: SyncProblem | null;
+  /** The service's own words, where the problem has no better name. */
+  detail: string;
+  /** Photos that wait for Wi-Fi, or for the writer's word. */
+  photosHeld: number;
+  /** Whether the cloud holds records that this version of the app cannot take in. */
+  unreadable: boolean;
+}
+
+/** Nothing but the writer, or a change of account, can mend these. */
+const NEEDS_WRITER: SyncProblem[] = ['signed-out', 'consent', 'account-waiting', 'blocked'];
+
+class Stopped extends Error {}
+
+export type Sync = ReturnType<typeof createSync>;
+
+export function createSync(context: Context, cloud: Cloud, photoFiles: PhotoFiles) {
+  const { db, write, changes, ports } = context;
+  const engine = () => import('./round');
+  const jitter = () => ports.crypto.randomBytes(1)[0]! / 256;
+  const schedule = createSchedule(ports.clock, jitter, () => void request());
+  let now: Pick<SyncStatus, 'running' | 'progress' | 'problem' | 'detail' | 'photosHeld'> = {
+    running: false,
+    progress: null,
+    problem: null,
+    detail: '',
+    photosHeld: 0,
+  };
+  let last = Promise.resolve();
+  let queued: { thorough: boolean } | null = null;
+  let stopping = false;
+  let closed = false;
+  let mobileDataAllowed = false;
+
+  function show(next: Partial<typeof now>) {
+    now = { ...now, ...next };
+    changes.announce([TOPIC]);
+  }
+
+  const isAllowed = async () => (await entitlement.read(db)).plan === 'unlimited';
+  const isOn = async () => !closed && (await syncState.read(db)).enabled && isAllowed();
+  const update = (next: Partial<SyncState>) => write((write) => updateState(write, next));
+
+  const run: Run = {
+    ...context,
+    cloud,
+    photoFiles,
+    async pause(progress) {
+      if (progress) show({ progress });
+      await ports.clock.breathe();
+      if (stopping || closed) throw new Stopped();
+    },
+    isHurried: () => queued !== null,
+    async mayTransfer(count) {
+      if (count <= MANY_PHOTOS || mobileDataAllowed || !(await cloud.network.isMetered())) {
+        return true;
+      }
+      show({ photosHeld: now.photosHeld + count });
+      return false;
+    },
+  };
+
+  async function attempt(thorough: boolean): Promise<void> {
+    if (!(await isOn()) || schedule.isHeldOff()) return;
+    show({ running: true, photosHeld: 0 });
+    try {
+      const account = await cloud.account(false);
+      if (account !== (await syncState.read(db)).account) return await stop('other-account');
+      await (await engine()).exchange(run, account, thorough);
+      if (!queued) mobileDataAllowed = false;
+      schedule.succeeded();
+      show({ problem: null });
+    } catch (error) {
+      if (!(error instanceof Stopped)) await fail(error);
+    } finally {
+      show({ running: false, progress: null });
+    }
+  }
+
+  /** Absence never deletes, and writing never goes to an account that the writer did not choose. */
+  async function stop(stopped: NonNullable<SyncState['stopped']>): Promise<void> {
+    await update({ enabled: false, stopped, ...(stopped === 'wiped' && { cursor: null }) });
+    show({ problem: null });
+  }
+
+  async function fail(error: unknown): Promise<void> {
+    const { problem, detail, asked } = describe(error);
+    if (problem === 'wiped') return stop('wiped');
+    if (!(error instanceof CloudError) && problem !== 'disk-full') ports.report(error);
+    show({ problem, detail });
+    if (!NEEDS_WRITER.includes(problem) && !closed) {
+      schedule.retry({ asked, slowly: problem === 'refused' || problem === 'unfit' });
+    }
+  }
+
+  /** Runs after any run under way. Requests that come meanwhile share one. */
+  function request(thorough = false): Promise<void> {
+    if (queued) queued.thorough ||= thorough;
+    else {
+      const next = (queued = { thorough });
+      last = last.then(() => ((queued = null), attempt(next.thorough))).catch(ports.report);
+    }
+    return last;
+  }
+
+  /** Runs if there is anything to send, unless the last run failed and its wait is not over. */
+  async function flush(): Promise<void> {
+    if (!now.problem && (await isOn()) && (await (await engine()).hasNews(db))) await request();
+  }
+
+  const stopListening = [
+    cloud.network.onChange(() => void request()),
+    changes.subscribe([topics.records, KEYS], () =>
+      schedule.settle(() => void flush().catch(ports.report)),
+    ),
+  ];
+
+  /** Also the answer to a stop: it joins whichever account is signed in now. Call it from a tap. */
+  async function turnOn(): Promise<Result<undefined, 'plan' | SyncProblem>> {
+    if (!(await isAllowed())) return refuse('plan');
+    try {
+      const account = await cloud.account(true);
+      await last;
+      const state = await syncState.read(db);
+      // With sync on, a tap only renews consent: another account still gets its question.
+      const isNew = !state.enabled && account !== state.account;
+      const fresh = isNew && { account, cursor: null, lastSyncAt: null };
+      await update({ enabled: true, stopped: null, ...fresh });
+    } catch (error) {
+      if (!(error instanceof CloudError)) throw error;
+      show({ problem: error.fault, detail: error.message });
+      return refuse(error.fault);
+    }
+    show({ problem: null });
+    void request();
+    return ok();
+  }
+
+  /** The library and the cloud both keep what they have. */
+  async function turnOff(): Promise<void> {
+    stopping = true;
+    try {
+      await update({ enabled: false, stopped: null });
+      await last;
+    } finally {
+      stopping = false;
+    }
+    schedule.succeeded();
+    show({ problem: null, photosHeld: 0 });
+  }
+
+  async function readStatus(): Promise<SyncStatus> {
+    const { enabled, lastSyncAt, stopped } = await syncState.read(db);
+    const allowed = await isAllowed();
+    const waiting = await db.selectFrom('cloudWaiting').select('seq').limit(1).executeTakeFirst();
+    const unreadable = enabled && !now.running && !now.problem && waiting !== undefined;
+    const { service } = cloud;
+    return {
+      service,
+      allowed,
+      enabled: enabled && allowed,
+      lastSyncAt,
+      stopped,
+      unreadable,
+      ...now,
+    };
+  }
+
+  return {
+    status: (): LiveQuery<SyncStatus> => ({
+      key: TOPIC,
+      topics: [TOPIC, topics.local('sync'), topics.local('entitlement')],
+      read: readStatus,
+    }),
+    turnOn,
+    turnOff,
+    /** Pulls and pushes, and resolves when that is done or has failed. */
+    now: () => request(true),
+    /** Call it on launch and on foreground. */
+    wake: () => request(),
+    /** Call it on leaving the screen, since timers stop there. */
+    flush,
+    allowMobileData(): Promise<void> {
+      mobileDataAllowed = true;
+      return request();
+    },
+    async close(): Promise<void> {
+      closed = true;
+      for (const stopOne of stopListening) stopOne();
+      schedule.stop();
+      await last;
+    },
+  };
+}
+
+function describe(error: unknown): { problem: SyncProblem; detail: string; asked: number } {
+  if (error instanceof CloudError) {
+    return { problem: error.fault, detail: error.message, asked: error.retryAfter };
+  }
+  return { problem: isDiskFull(error) ? 'disk-full' : 'refused', detail: String(error), asked: 0 };
+}

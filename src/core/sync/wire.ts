@@ -1,0 +1,64 @@
+// A record or key record as the cloud holds it.
+import * as v from 'valibot';
+import { listOf, type Db } from '../db/connect';
+import { KeyRecordSchema, type KeyRecord } from '../lock/keys';
+import type { JournalRecord } from '../record/record';
+import { IdSchema, RecordSchema, TimeSchema } from '../record/schema';
+
+/** Raised only by a change that older apps must not take in. New fields go under `extra`. */
+const FORMAT = 1;
+
+export type Item = { record: JournalRecord } | { key: KeyRecord };
+
+const ItemSchema = v.union([
+  v.object({ format: v.literal(FORMAT), record: RecordSchema }),
+  v.object({ format: v.literal(FORMAT), key: KeyRecordSchema }),
+]);
+
+const LabelSchema = v.object({
+  id: IdSchema,
+  pageId: IdSchema,
+  keyId: v.nullable(IdSchema),
+  width: v.pipe(v.number(), v.safeInteger()),
+  height: v.pipe(v.number(), v.safeInteger()),
+  bytes: v.pipe(v.number(), v.safeInteger()),
+  createdAt: TimeSchema,
+});
+
+/** What the cloud keeps beside a photo's file. */
+export type Label = v.InferOutput<typeof LabelSchema>;
+
+function reader<T>(schema: v.GenericSchema<unknown, T>) {
+  const fromJson = v.pipe(v.string(), v.parseJson(), schema);
+  return (text: string): T | null => {
+    const parsed = v.safeParse(fromJson, text);
+    return parsed.success ? parsed.output : null;
+  };
+}
+
+/** Null if it is damaged, or from an app too new to understand. */
+export const readItem = reader<Item>(ItemSchema);
+export const readLabel = reader(LabelSchema);
+
+export function writeItem(item: Item): string {
+  // Key records are compared as text, and the schema puts their fields in one order.
+  const spelled = 'key' in item ? { key: v.parse(KeyRecordSchema, item.key) } : item;
+  return JSON.stringify({ format: FORMAT, ...spelled });
+}
+
+/** Gives stored records the data of their bodies. */
+export async function withBodies(db: Db, records: JournalRecord[]): Promise<JournalRecord[]> {
+  const rows = await db
+    .selectFrom('bodies')
+    .select(['pageId', 'origin', 'data'])
+    .where('pageId', 'in', listOf(records.map(({ id }) => id)))
+    .execute();
+  const data = new Map(rows.map((row) => [`${row.origin} ${row.pageId}`, row.data]));
+  return records.map((record) => ({
+    ...record,
+    contents: record.contents.map((content) => ({
+      ...content,
+      body: content.body && { ...content.body, data: data.get(`${content.origin} ${record.id}`)! },
+    })),
+  }));
+}

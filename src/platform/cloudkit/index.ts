@@ -1,0 +1,140 @@
+// The cloud port on CloudKit: a record for each book, bookmark, page, key record and photo.
+import { CloudError } from '@/core/cloud';
+import type { Cloud, CloudFault, Incoming, Network, Outcome, Outgoing } from '@/core/cloud';
+import type { Codec, Crypto } from '@/core/ports';
+import { accept, errorOf, failed } from './native';
+import type { AccountStatus, CloudKitModule, Failure, NativeRecord } from './native';
+
+const TYPES = { book: 'Book', bookmark: 'Bookmark', page: 'Page', key: 'Key' };
+const PHOTO = 'Photo';
+/** A record's fields may hold 1 MB in all. Assets do not count. */
+const LARGEST_FIELD = 500_000;
+
+const ACCOUNT_FAULTS: Record<AccountStatus, CloudFault> = {
+  available: 'busy',
+  couldNotDetermine: 'busy',
+  noAccount: 'signed-out',
+  restricted: 'blocked',
+  temporarilyUnavailable: 'account-waiting',
+};
+
+export function createCloudKit(options: {
+  native: CloudKitModule;
+  network: Network;
+  codec: Codec;
+  crypto: Crypto;
+}): Cloud {
+  const { native, network, codec, crypto } = options;
+
+  /** A record's name must be short and ASCII, which an imported id need not be. */
+  async function toNative({ id, kind, payload, tag }: Outgoing): Promise<NativeRecord> {
+    const hash = await crypto.subtle.digest('SHA-256', codec.encodeUtf8(id));
+    const name = `${kind}-${codec.toBase64(new Uint8Array(hash))}`;
+    const bytes = codec.encodeUtf8(payload);
+    const text =
+      bytes.length > LARGEST_FIELD ? { payload: '', asset: codec.toBase64(bytes) } : { payload };
+    return { name, type: TYPES[kind], ...(tag && { tag }), ...text };
+  }
+
+  async function fetchRecord(name: string): Promise<NativeRecord | null> {
+    const record = await native.fetch(name);
+    return failed(record, 'unknownItem') ? null : accept(record);
+  }
+
+  async function fetchText(name: string): Promise<Incoming | null> {
+    const record = await fetchRecord(name);
+    if (!record) return null;
+    const { payload, asset, tag } = record;
+    return { tag, payload: payload || codec.decodeUtf8(codec.fromBase64(asset ?? '')) };
+  }
+
+  async function outcomeOf(name: string, result: { tag: string } | Failure): Promise<Outcome> {
+    if (!failed(result)) return { is: 'saved', tag: result.tag };
+    if (result.error.code === 'unknownItem') return { is: 'conflict', theirs: null };
+    // The error's own copy has no asset, so the record is fetched.
+    if (['serverRecordChanged', 'serverRejectedRequest'].includes(result.error.code)) {
+      const theirs = await fetchText(name);
+      if (theirs || result.error.code === 'serverRecordChanged') return { is: 'conflict', theirs };
+    }
+    return { is: 'failed', error: errorOf(result) };
+  }
+
+  /** Halves a request that is too large. One record that still is fails alone. */
+  async function save(records: NativeRecord[]): Promise<({ tag: string } | Failure)[]> {
+    const answer = await native.save(records);
+    if (!failed(answer, 'limitExceeded')) return accept(answer).results;
+    if (records.length === 1) return [answer];
+    const half = Math.ceil(records.length / 2);
+    return [...(await save(records.slice(0, half))), ...(await save(records.slice(half)))];
+  }
+
+  return {
+    service: 'icloud',
+    pushLimit: { records: 100, characters: 400_000 },
+
+    async account() {
+      const { status, user } = accept(await native.account());
+      if (!user) throw new CloudError(ACCOUNT_FAULTS[status]);
+      return user;
+    },
+
+    async begin() {
+      // A zone whose keys were reset can never be read again, and must make way for a new one.
+      const probe = await native.changes(null);
+      if (failed(probe) && probe.error.keysWereReset) accept(await native.deleteZone());
+      accept(await native.saveZone());
+      return '';
+    },
+
+    async pull(cursor) {
+      const page = accept(await native.changes(cursor || null));
+      const records: Incoming[] = [];
+      const photos = [];
+      for (const { name, type, payload, tag } of page.records.map(accept<NativeRecord>)) {
+        if (type === PHOTO) photos.push({ ref: name, label: payload });
+        else {
+          const record = payload ? { payload, tag } : await fetchText(name);
+          if (record) records.push(record);
+        }
+      }
+      return { records, photos, removed: page.deleted, cursor: page.token, more: page.more };
+    },
+
+    async push(outgoing) {
+      const records = await Promise.all(outgoing.map(toNative));
+      const outcomes: Outcome[] = [];
+      for (const [index, result] of (await save(records)).entries()) {
+        outcomes.push(await outcomeOf(records[index]!.name, result));
+      }
+      return { outcomes };
+    },
+
+    async putPhoto(label, bytes) {
+      const name = `photo-${crypto.randomUUID()}`;
+      const [result] = await save([
+        { name, type: PHOTO, payload: label, asset: codec.toBase64(bytes) },
+      ]);
+      accept(result!);
+      return name;
+    },
+
+    async getPhoto(ref) {
+      const asset = (await fetchRecord(ref))?.asset;
+      return asset === undefined ? null : codec.fromBase64(asset);
+    },
+
+    async remove(ref) {
+      const answer = await native.remove(ref);
+      if (!failed(answer, 'unknownItem')) accept(answer);
+    },
+
+    network: {
+      isMetered: network.isMetered,
+      onChange(callback) {
+        const stop = network.onChange(callback);
+        const accounts = native.addListener('onAccountChange', callback);
+        return () => (stop(), accounts.remove());
+      },
+    },
+  };
+}

@@ -1,0 +1,84 @@
+import { CloudError, type CloudFault } from '@/core/cloud';
+
+/** `modules/cloud-kit`: one CloudKit call each, in one zone of the private database. */
+export interface CloudKitModule {
+  /** `user` is the user record's name, given when the status is `available`. */
+  account(): Answer<{ status: AccountStatus; user?: string }>;
+  saveZone(): Answer<object>;
+  deleteZone(): Answer<object>;
+  /** Leaves the assets out. */
+  changes(
+    token: string | null,
+  ): Answer<{
+    records: (NativeRecord | Failure)[];
+    deleted: string[];
+    token: string;
+    more: boolean;
+  }>;
+  /** Saves each record on its own, and only over the copy that its tag names. */
+  save(records: NativeRecord[]): Answer<{ results: ({ tag: string } | Failure)[] }>;
+  fetch(name: string): Answer<NativeRecord>;
+  remove(name: string): Answer<object>;
+  addListener(event: 'onAccountChange', listener: () => void): { remove(): void };
+}
+
+export type AccountStatus =
+  'available' | 'noAccount' | 'restricted' | 'temporarilyUnavailable' | 'couldNotDetermine';
+
+export interface NativeRecord {
+  name: string;
+  type: string;
+  /** The record's archived system fields. */
+  tag?: string;
+  /** The encrypted field. Empty when the text is in the asset. */
+  payload: string;
+  /** In base64. */
+  asset?: string;
+}
+
+/** Errors come as values, since a rejection could not carry their details. */
+export interface Failure {
+  error: {
+    /** The name of the `CKError.Code`. */
+    code: string;
+    message: string;
+    retryAfterSeconds?: number;
+    /** The writer has reset the keys of their encrypted data. */
+    keysWereReset?: boolean;
+  };
+}
+
+type Answer<T> = Promise<T | Failure>;
+
+const FAULTS: Record<string, CloudFault> = {
+  networkUnavailable: 'offline',
+  networkFailure: 'offline',
+  serverResponseLost: 'offline',
+  requestRateLimited: 'busy',
+  serviceUnavailable: 'busy',
+  zoneBusy: 'busy',
+  batchRequestFailed: 'busy',
+  quotaExceeded: 'quota',
+  notAuthenticated: 'signed-out',
+  accountTemporarilyUnavailable: 'account-waiting',
+  managedAccountRestricted: 'blocked',
+  zoneNotFound: 'wiped',
+  userDeletedZone: 'wiped',
+  changeTokenExpired: 'expired',
+  limitExceeded: 'unfit',
+  assetFileNotFound: 'unfit',
+  assetFileModified: 'unfit',
+};
+
+export const failed = (answer: object, ...codes: string[]): answer is Failure =>
+  'error' in answer && (codes.length === 0 || codes.includes((answer as Failure).error.code));
+
+export function errorOf({ error }: Failure): CloudError {
+  const wait = (error.retryAfterSeconds ?? 0) * 1000;
+  return new CloudError(FAULTS[error.code] ?? 'refused', error.message, wait);
+}
+
+export function accept<T extends object>(answer: T | Failure): T {
+  if (failed(answer)) throw errorOf(answer);
+  return answer;
+}

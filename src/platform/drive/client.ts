@@ -1,0 +1,144 @@
+// Requests to Google Drive's v3 API, with the token and the errors dealt with.
+import { CloudError, isFault, type CloudFault } from '@/core/cloud';
+import type { Bytes, Codec } from '@/core/ports';
+
+export interface DriveOptions {
+  /** Where the API is, without a slash at the end. */
+  base: string;
+  fetch(url: string, init: RequestInit): Promise<Response>;
+  tokens: Tokens;
+  codec: Codec;
+}
+
+export interface Tokens {
+  /** `email` binds the request to the account, once that is known. Rejects with a `CloudError`. */
+  get(request: { interactive: boolean; email?: string }): Promise<string>;
+  /** Has the system forget a token that the service refused. */
+  clear(token: string): Promise<void>;
+}
+
+export interface Call {
+  method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  path: string;
+  query?: Record<string, string>;
+  headers?: Record<string, string>;
+  body?: Bytes;
+  /** Error statuses that the caller deals with. */
+  expect?: number[];
+}
+
+export interface Reply {
+  status: number;
+  headers: Headers;
+  bytes: Bytes;
+}
+
+const MINUTE = 60_000;
+/** Long enough for a batch or a photo on a poor connection. Larger uploads get more. */
+const TIMEOUT = 3 * MINUTE;
+const BYTES_PER_MS = 20;
+
+const FAULTS: Record<string, CloudFault> = {
+  rateLimitExceeded: 'busy',
+  userRateLimitExceeded: 'busy',
+  dailyLimitExceeded: 'busy',
+  storageQuotaExceeded: 'quota',
+  domainPolicy: 'blocked',
+  insufficientPermissions: 'consent',
+};
+
+export type DriveClient = ReturnType<typeof createClient>;
+
+export function createClient({ base, fetch, tokens, codec }: DriveOptions) {
+  let session: { token: string; account: string; email?: string } | undefined;
+
+  function json<T>({ bytes }: Reply): T {
+    try {
+      return JSON.parse(codec.decodeUtf8(bytes)) as T;
+    } catch {
+      // A hotel's sign-in page, or an answer that was cut short.
+      throw new CloudError('offline', 'The answer was not JSON');
+    }
+  }
+
+  async function send(token: string, call: Call): Promise<Reply> {
+    const { method = 'GET', path, query, body } = call;
+    const abort = new AbortController();
+    const timer = setTimeout(() => abort.abort(), TIMEOUT + (body?.length ?? 0) / BYTES_PER_MS);
+    let reply: Reply;
+    try {
+      const url = base + path + (query ? `?${new URLSearchParams(query)}` : '');
+      const headers = { ...call.headers, Authorization: `Bearer ${token}` };
+      const response = await fetch(url, { method, headers, body, signal: abort.signal });
+      const bytes = new Uint8Array(await response.arrayBuffer());
+      reply = { status: response.status, headers: response.headers, bytes };
+    } catch (error) {
+      throw new CloudError('offline', String(error));
+    } finally {
+      clearTimeout(timer);
+    }
+    if (reply.status < 300 || call.expect?.includes(reply.status)) return reply;
+    const error = errorOf(reply);
+    if (isFault(error, 'signed-out', 'consent')) await tokens.clear(token);
+    throw error;
+  }
+
+  function errorOf(reply: Reply): CloudError {
+    const { status } = reply;
+    let details: { message?: string; errors?: { reason?: string }[] } | undefined;
+    try {
+      details = json<{ error?: typeof details }>(reply).error;
+    } catch {
+      // A proxy's error page says nothing beyond its status.
+    }
+    const reason = details?.errors?.[0]?.reason ?? '';
+    const isBusy = status === 429 || status >= 500;
+    const fault = status === 401 ? 'signed-out' : (FAULTS[reason] ?? (isBusy ? 'busy' : 'refused'));
+    const asked = (Number(reply.headers.get('Retry-After')) || 0) * 1000;
+    const wait = Math.max(asked, reason === 'dailyLimitExceeded' ? 60 * MINUTE : 0);
+    return new CloudError(fault, details?.message ?? `HTTP ${status}`, wait);
+  }
+
+  /** Asks whose a token is, once for each token. */
+  async function authorise(interactive: boolean, email?: string) {
+    const token = await tokens.get({ interactive, email });
+    if (token === session?.token) return session;
+    const query = { fields: 'user(permissionId,emailAddress)' };
+    const { user } = json<{ user: { permissionId: string; emailAddress?: string } }>(
+      await send(token, { path: '/drive/v3/about', query }),
+    );
+    return { token, account: user.permissionId, email: user.emailAddress };
+  }
+
+  /** A refused token has been cleared, so the second try gets a fresh one. */
+  function twice<T>(first: () => Promise<T>, second = first): Promise<T> {
+    return first().catch((error: unknown) => {
+      if (isFault(error, 'signed-out')) return second();
+      throw error;
+    });
+  }
+
+  return {
+    json,
+    base,
+
+    async account(interactive: boolean): Promise<string> {
+      // A tap may choose another account, so it is bound to none.
+      session = await twice(() => authorise(interactive, interactive ? undefined : session?.email));
+      return session.account;
+    },
+
+    request: (call: Call): Promise<Reply> =>
+      twice(
+        () => send(session!.token, call),
+        async () => {
+          const renewed = await authorise(false, session!.email);
+          if (renewed.account !== session!.account) {
+            throw new CloudError('busy', 'The account changed');
+          }
+          session = renewed;
+          return send(renewed.token, call);
+        },
+      ),
+  };
+}

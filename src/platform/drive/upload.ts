@@ -1,0 +1,59 @@
+import { CloudError } from '@/core/cloud';
+import type { Bytes, Codec } from '@/core/ports';
+import type { DriveClient } from './client';
+
+const PATH = '/upload/drive/v3/files';
+const MULTIPART_LIMIT = 5_000_000 - 10_000;
+const JSON_TYPE = 'application/json; charset=UTF-8';
+const BYTES_TYPE = 'application/octet-stream';
+
+/** Makes a file in the app's hidden folder, and gives its id. */
+export async function upload(
+  client: DriveClient,
+  codec: Codec,
+  file: { name: string; description?: string; bytes: Bytes; boundary: string },
+): Promise<string> {
+  const { name, description, bytes, boundary } = file;
+  const metadata = JSON.stringify({ name, description, parents: ['appDataFolder'] });
+  if (bytes.length > MULTIPART_LIMIT) return uploadLarge(client, codec.encodeUtf8(metadata), bytes);
+
+  const part = (type: string) => `--${boundary}\r\nContent-Type: ${type}\r\n\r\n`;
+  const head = codec.encodeUtf8(`${part(JSON_TYPE)}${metadata}\r\n${part(BYTES_TYPE)}`);
+  const tail = codec.encodeUtf8(`\r\n--${boundary}--`);
+  const body = new Uint8Array(head.length + bytes.length + tail.length);
+  body.set(head);
+  body.set(bytes, head.length);
+  body.set(tail, head.length + bytes.length);
+  const reply = await client.request({
+    method: 'POST',
+    path: PATH,
+    query: { uploadType: 'multipart', fields: 'id' },
+    headers: { 'Content-Type': `multipart/related; boundary=${boundary}` },
+    body,
+  });
+  return client.json<{ id: string }>(reply).id;
+}
+
+/** Such files are rare, so one that breaks off starts again with the next run. */
+async function uploadLarge(client: DriveClient, metadata: Bytes, bytes: Bytes): Promise<string> {
+  const started = await client.request({
+    method: 'POST',
+    path: PATH,
+    query: { uploadType: 'resumable', fields: 'id' },
+    headers: { 'Content-Type': JSON_TYPE, 'X-Upload-Content-Type': BYTES_TYPE },
+    body: metadata,
+  });
+  const address = started.headers.get('Location') ?? '';
+  if (!address.startsWith(`${client.base}/`)) {
+    throw new CloudError('refused', 'The upload address is not at the service');
+  }
+  const reply = await client.request({
+    method: 'PUT',
+    path: address.slice(client.base.length),
+    headers: { 'Content-Type': BYTES_TYPE },
+    body: bytes,
+    expect: [308, 404],
+  });
+  if (reply.status >= 300) throw new CloudError('busy', 'The upload broke off');
+  return client.json<{ id: string }>(reply).id;
+}

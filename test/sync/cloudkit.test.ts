@@ -1,0 +1,164 @@
+import { openDevice, pair, picture, syncAll } from './support/device';
+import { failure } from './support/fakeCloudKit';
+import { cloudKit } from './support/services';
+
+const MINUTE = 60_000;
+
+const REACTIONS = [
+  ['networkUnavailable', 'offline', 0.5],
+  ['networkFailure', 'offline', 0.5],
+  ['serverResponseLost', 'offline', 0.5],
+  ['requestRateLimited', 'busy', 0.5],
+  ['serviceUnavailable', 'busy', 0.5],
+  ['zoneBusy', 'busy', 0.5],
+  ['batchRequestFailed', 'busy', 0.5],
+  ['quotaExceeded', 'quota', 0.5],
+  ['notAuthenticated', 'signed-out', null],
+  ['accountTemporarilyUnavailable', 'account-waiting', null],
+  ['managedAccountRestricted', 'blocked', null],
+  ['badContainer', 'refused', 15],
+  ['missingEntitlement', 'refused', 15],
+  ['invalidArguments', 'refused', 15],
+  ['permissionFailure', 'refused', 15],
+  ['other', 'refused', 15],
+] as const;
+
+describe.each(['the request', 'one record'])('an error for %s', (scope) => {
+  test.each(REACTIONS)(
+    '%s keeps the change, and is tried again no sooner than it should be',
+    async (code, problem, minutes) => {
+      const { a, b, page } = await pair(cloudKit());
+      await a.writePage(page, { text: 'figs' });
+      const answer = scope === 'the request' ? failure(code) : { results: [failure(code)] };
+      a.remote.intercept = (call) => (call === 'save' ? answer : undefined);
+      await a.sync.wake();
+      expect((await a.status()).problem).toBe(problem);
+
+      a.remote.intercept = () => undefined;
+      a.link.requests.length = 0;
+      await a.advance((minutes ?? 600) * MINUTE - 1);
+      expect(a.link.requests).toEqual([]);
+      await (minutes ? a.advance(MINUTE / 4) : (a.remote.accountChanged(), a.idle()));
+      await b.sync.wake();
+      expect([await b.texts(page), (await a.status()).problem]).toEqual([['figs'], null]);
+    },
+  );
+});
+
+test.each([
+  ['noAccount', 'signed-out'],
+  ['restricted', 'blocked'],
+  ['temporarilyUnavailable', 'account-waiting'],
+  ['couldNotDetermine', 'busy'],
+] as const)('with the account status %s nothing is sent', async (status, problem) => {
+  const { a, page } = await pair(cloudKit());
+  await a.writePage(page, { text: 'figs' });
+  a.remote.status = status;
+  a.link.requests.length = 0;
+  await a.sync.now();
+  expect([a.link.requests, (await a.status()).problem]).toEqual([['account'], problem]);
+});
+
+test("the service's own wait holds back even Sync Now", async () => {
+  const { a } = await pair(cloudKit());
+  a.remote.intercept = () => failure('zoneBusy', { retryAfterSeconds: 1800 });
+  await a.sync.now();
+  a.remote.intercept = () => undefined;
+  a.link.requests.length = 0;
+  await a.advance(29 * MINUTE);
+  await a.sync.now();
+  expect(a.link.requests).toEqual([]);
+  await a.advance(2 * MINUTE);
+  expect((await a.status()).problem).toBe(null);
+});
+
+test('a full iCloud still gives pages and photos', async () => {
+  const { a, b, page, bookmarkId } = await pair(cloudKit());
+  await a.addPage(bookmarkId, 'Unsent');
+  const [photo] = await b.writePage(page, { text: 'figs', photos: [picture('harbour')] });
+  await b.sync.wake();
+  a.remote.intercept = (call) => (call === 'save' ? failure('quotaExceeded') : undefined);
+  await a.sync.wake();
+  expect([
+    await a.texts(page),
+    (await a.photos.read(photo)).ok,
+    (await a.status()).problem,
+  ]).toEqual([['figs'], true, 'quota']);
+});
+
+test('a save over an unseen record merges with it, and one over a missing record makes it anew', async () => {
+  const { service, a, b, page } = await pair(cloudKit());
+  await a.writePage(page, { text: 'figs' });
+  await b.library.pin(page, true);
+  const beforeSave = (work: () => unknown) => {
+    a.link.meanwhile = async (call) => {
+      if (call !== 'save') return;
+      a.link.meanwhile = async () => {};
+      await work();
+    };
+  };
+  beforeSave(() => b.sync.wake());
+  await a.sync.wake();
+  await b.sync.wake();
+  expect([await b.texts(page), (await a.pages.page(page).read())!.pinned]).toEqual([
+    ['figs'],
+    true,
+  ]);
+
+  await a.writePage(page, { text: 'rice' });
+  beforeSave(() =>
+    b.remote.native.remove(service.recordsOf('writer').find(({ type }) => type === 'Page')!.name),
+  );
+  await a.sync.wake();
+  await b.sync.wake();
+  expect(await b.texts(page)).toEqual(['rice']);
+});
+
+test('a request that is too large is halved', async () => {
+  const { service, a, b, bookmarkId } = await pair(cloudKit());
+  service.limits.records = 3;
+  for (let count = 0; count < 10; count++) await a.addPage(bookmarkId, `Page ${count}`);
+  await syncAll(a, b);
+  expect(await b.titles(bookmarkId)).toHaveLength(11);
+});
+
+test.each(['limitExceeded', 'assetFileNotFound', 'assetFileModified'])(
+  '%s fails one page or photo alone',
+  async (code) => {
+    const { a, b, bookmarkId } = await pair(cloudKit());
+    await a.addPage(bookmarkId, { title: 'Pictured', photos: [picture('harbour')] });
+    await a.addPage(bookmarkId, 'Fine');
+    a.remote.intercept = (call, records) =>
+      call === 'save' && records[0].asset ? { results: [failure(code)] } : undefined;
+    await a.sync.wake();
+    await b.sync.wake();
+    expect([await b.titles(bookmarkId), (await a.status()).problem]).toEqual([
+      ['List', 'Fine'],
+      'unfit',
+    ]);
+  },
+);
+
+test('an expired token pulls all again, deletes nothing and sends what the cloud lacks', async () => {
+  const { service, a, page } = await pair(cloudKit());
+  service.zones.set('writer', { id: -1, records: new Map() });
+  await syncAll(a);
+  const c = await openDevice(service);
+  await c.turnOn();
+  expect([await a.texts(page), await c.texts(page)]).toEqual([['tea'], ['tea']]);
+});
+
+test.each([false, true])(
+  'a missing zone is made again once the writer agrees (keys reset: %s)',
+  async (keysWereReset) => {
+    const { service, a } = await pair(cloudKit());
+    service.zones.set('writer', failure('zoneNotFound', { keysWereReset }));
+    await a.sync.wake();
+    expect((await a.status()).stopped).toBe('wiped');
+    await a.turnOn();
+    expect([service.recordsOf('writer').length, a.link.requests.includes('deleteZone')]).toEqual([
+      3,
+      keysWereReset,
+    ]);
+  },
+);

@@ -1,0 +1,174 @@
+import { once } from 'node:events';
+import { rmSync } from 'node:fs';
+import { createServer, request } from 'node:http';
+import { sandbox } from '@/cli/sandbox';
+import { driveError } from '@/cli/sandbox/drive';
+import { createDrive } from '@/platform/drive';
+import { codec } from '@/platform/node';
+import { webCrypto } from '@/platform/standard';
+import { tempFolder } from '../support/journal';
+import { openDevice, pair, picture, syncAll } from './support/device';
+import { createLink } from './support/link';
+import { drive } from './support/services';
+
+const MINUTE = 60_000;
+let service: ReturnType<typeof drive>;
+beforeEach(() => void (service = drive()));
+afterEach(() => service.dispose());
+
+const batches = () => service.files().filter(({ name }) => name === 'batch');
+
+test.each([
+  ['rateLimitExceeded', driveError(403, 'rateLimitExceeded'), 'busy', 0.5],
+  ['userRateLimitExceeded', driveError(403, 'userRateLimitExceeded'), 'busy', 0.5],
+  ['429', { status: 429 }, 'busy', 0.5],
+  ['a 502 that is no JSON', { status: 502, body: '<html>' }, 'busy', 0.5],
+  ['a 200 that is no JSON', { status: 200, body: '<html>' }, 'offline', 0.5],
+  ['Retry-After', { status: 503, headers: { 'Retry-After': '1200' } }, 'busy', 20],
+  ['storageQuotaExceeded', driveError(403, 'storageQuotaExceeded'), 'quota', 0.5],
+  ['dailyLimitExceeded', driveError(403, 'dailyLimitExceeded'), 'busy', 60],
+  ['accessNotConfigured', driveError(403, 'accessNotConfigured'), 'refused', 15],
+  ['409', driveError(409, 'duplicate'), 'refused', 15],
+  ['domainPolicy', driveError(403, 'domainPolicy'), 'blocked', null],
+  ['insufficientPermissions', driveError(403, 'insufficientPermissions'), 'consent', null],
+  ['a lasting 401', driveError(401, 'authError'), 'signed-out', null],
+])(
+  '%s keeps the change, and is tried again no sooner than it should be',
+  async (_name, reply, problem, minutes) => {
+    const { a, b, page } = await pair(service);
+    await a.advance(MINUTE);
+    await a.writePage(page, { text: 'figs' });
+    a.remote.intercept = ({ method }) => (method === 'POST' ? reply : undefined);
+    await a.sync.wake();
+    expect((await a.status()).problem).toBe(problem);
+
+    a.remote.intercept = () => undefined;
+    a.link.requests.length = 0;
+    await a.advance((minutes ?? 600) * MINUTE - 1);
+    expect(a.link.requests).toEqual([]);
+    await (minutes ? a.advance(MINUTE / 4) : a.sync.now());
+    await b.sync.wake();
+    expect([await b.texts(page), (await a.status()).problem]).toEqual([['figs'], null]);
+  },
+);
+
+test('an expired token is renewed unseen, but never into another account', async () => {
+  const { a, b, page } = await pair(service);
+  const expire = (then = () => {}) => {
+    const old = `.${a.remote.tokenNumber}`;
+    a.remote.intercept = ({ method, header }) =>
+      method === 'POST' && header('authorization')!.endsWith(old)
+        ? (then(), driveError(401, 'authError'))
+        : undefined;
+  };
+  await a.writePage(page, { text: 'figs' });
+  expire();
+  await syncAll(a, b);
+  expect(await b.texts(page)).toEqual(['figs']);
+
+  await a.writePage(page, { text: 'rice' });
+  expire(() => (a.link.account = 'stranger'));
+  await a.sync.wake();
+  await a.advance(MINUTE);
+  expect([service.files('stranger'), (await a.status()).stopped]).toEqual([[], 'other-account']);
+});
+
+test('a file that has gone is no error to fetch or to remove, and one cut short is fetched again', async () => {
+  const { a, b, page } = await pair(service);
+  expect([await a.remote.cloud.getPhoto('gone'), await a.remote.cloud.remove('gone')]).toEqual([
+    null,
+    undefined,
+  ]);
+  await a.writePage(page, { text: 'figs' });
+  await a.sync.wake();
+  b.remote.intercept = ({ url }) =>
+    url.searchParams.has('alt') ? { status: 200, body: '{"for' } : undefined;
+  await b.sync.wake();
+  expect((await b.status()).problem).toBe('offline');
+  b.remote.intercept = () => undefined;
+  await b.sync.wake();
+  expect(await b.texts(page)).toEqual(['figs']);
+});
+
+test('a first listing that lags is made good ten minutes later', async () => {
+  const { page } = await pair(service);
+  const c = await openDevice(service);
+  c.remote.intercept = ({ url }) =>
+    url.searchParams.has('orderBy') ? { status: 200, body: '{"files":[]}' } : undefined;
+  await c.turnOn();
+  c.remote.intercept = () => undefined;
+  expect(await c.texts(page)).toEqual([]);
+  c.life.now += 10 * MINUTE;
+  await c.sync.wake();
+  expect(await c.texts(page)).toEqual(['tea']);
+});
+
+test('an edit costs two requests and an idle sync one, and years of edits leave few files', async () => {
+  const { a, b, page, bookmarkId } = await pair(service);
+  const cost = async () => (
+    (a.link.requests.length = 0),
+    await a.sync.wake(),
+    a.link.requests.length
+  );
+  await a.writePage(page, { text: 'figs' });
+  expect([await cost(), await cost(), await cost()]).toEqual([2, 1, 1]);
+  for (let day = 0; day < 100; day++) {
+    await a.addPage(bookmarkId, `Day ${day}`);
+    expect(await cost()).toBeLessThanOrEqual(3);
+  }
+  expect(batches().length).toBeLessThanOrEqual(40);
+  await b.sync.wake();
+  expect(await b.titles(bookmarkId)).toHaveLength(101);
+});
+
+test('over HTTP the sandbox keeps its files on disk, and refuses other sites and hosts', async () => {
+  const folder = tempFolder();
+  let handle = sandbox(folder);
+  const server = createServer((request, response) =>
+    handle(request, response, () => response.writeHead(404).end()),
+  ).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address() as { port: number };
+  const base = `http://127.0.0.1:${port}/sandbox`;
+  const statusWith = (headers: object) =>
+    new Promise((resolve) =>
+      request(
+        `${base}/drive/v3/about`,
+        { headers: { authorization: 'Bearer sandbox-writer', ...headers } },
+        (response) => resolve(response.resume().statusCode),
+      ).end(),
+    );
+  try {
+    const tokens = { get: async () => 'sandbox-writer', clear: async () => {} };
+    const cloud = createDrive({
+      service: 'sandbox',
+      base,
+      fetch,
+      tokens,
+      network: createLink().network,
+      codec,
+      crypto: webCrypto(),
+    });
+    await cloud.account(false);
+    const files = [
+      Uint8Array.from({ length: 512 }, (_, index) => index),
+      picture('\r\n--'.repeat(1_500_000)),
+    ];
+    const refs = [await cloud.putPhoto('small', files[0]), await cloud.putPhoto('large', files[1])];
+    handle = sandbox(folder);
+    for (const [index, ref] of refs.entries())
+      expect(Buffer.compare((await cloud.getPhoto(ref))!, files[index])).toBe(0);
+
+    const headers = [
+      {},
+      { origin: 'http://site.invalid' },
+      { host: `site.invalid:${port}` },
+      { authorization: 'Bearer sandbox-../x' },
+    ];
+    expect(await Promise.all(headers.map(statusWith))).toEqual([200, 403, 403, 401]);
+  } finally {
+    server.closeAllConnections();
+    server.close();
+    rmSync(folder, { recursive: true });
+  }
+});

@@ -1,0 +1,174 @@
+import { createJournal, openContext } from '@/core';
+import { entitlement } from '@/core/plan/limits';
+import type { Files } from '@/core/ports';
+import { clock } from '@/platform/clock';
+import { codec } from '@/platform/node';
+import { openSql } from '@/platform/node/sql';
+import { builders, START, value } from '../../support/journal';
+import { createLink, seeded } from './link';
+import type { Service } from './services';
+
+function memoryFiles(check: () => void) {
+  const held = new Map<string, Uint8Array<ArrayBuffer>>();
+  const files = {
+    read: async (path) => (check(), held.get(path) ?? null),
+    write: async (path, bytes) => (check(), void held.set(path, bytes.slice())),
+    async remove(path) {
+      check();
+      for (const name of held.keys())
+        if (name === path || name.startsWith(`${path}/`)) held.delete(name);
+    },
+    list: async (folder) =>
+      [...held.keys()]
+        .filter((name) => name.startsWith(`${folder}/`))
+        .map((name) => name.slice(folder.length + 1)),
+    freeSpace: async () => 2 ** 40,
+  } as Files;
+  return { held, files };
+}
+
+/** Stretching a password would be most of a simulation's time, and is tested elsewhere. */
+const quickSubtle = new Proxy(crypto.subtle, {
+  get: (subtle, name) =>
+    name === 'deriveBits'
+      ? (algorithm, key, length) => subtle.deriveBits({ ...algorithm, iterations: 1 }, key, length)
+      : subtle[name].bind(subtle),
+});
+
+export type Device = Awaited<ReturnType<typeof openDevice>>;
+let devices = 0;
+
+/** The whole core on SQLite in memory, with a cloud. Its time moves only by `advance`. */
+export async function openDevice<S extends Service>(
+  service: S,
+  { seed = ++devices, path = ':memory:', unlimited = true } = {},
+) {
+  const random = seeded(seed);
+  const hex = (length: number) =>
+    Array.from({ length }, () => random.below(16).toString(16)).join('');
+  const crypto = {
+    subtle: quickSubtle,
+    randomBytes: (length: number) => Uint8Array.from({ length }, () => random.below(256)),
+    randomUUID: () => [8, 4, 4, 4, 12].map(hex).join('-'),
+  };
+  const sql = openSql(path);
+  const link = createLink();
+  const timers = new Set<{ at: number; callback(): void }>();
+  const life = { stepsLeft: Infinity, now: START, reports: [] as unknown[] };
+  function check() {
+    if (--life.stepsLeft < 0) throw new Error('Killed');
+  }
+  const [files, cache] = [memoryFiles(check), memoryFiles(check)];
+
+  async function launch() {
+    const remote = service.connect(link, crypto) as ReturnType<S['connect']>;
+    const context = await openContext({
+      sql: {
+        query: async (text, params) => (check(), sql.query(text, params)),
+        close: async () => {},
+      },
+      files: files.files,
+      cache: cache.files,
+      // A "photo" here is a few readable words, so that it can be searched for.
+      images: { toJpeg: async (bytes: any) => ({ bytes, width: 3, height: 2 }) },
+      crypto,
+      codec,
+      clock: {
+        localDay: clock.localDay,
+        now: () => life.now,
+        breathe: async () => {},
+        after(ms, callback) {
+          const timer = { at: life.now + ms, callback };
+          timers.add(timer);
+          return () => void timers.delete(timer);
+        },
+      },
+      report(error) {
+        if (life.stepsLeft >= 0) life.reports.push(error);
+      },
+      cloud: remote.cloud,
+    });
+    const journal = createJournal(context);
+    return { ...journal, ...builders(journal), sync: journal.sync!, context, remote };
+  }
+
+  /** Every port here answers at once, bar the ciphers and the engine's first load. */
+  async function idle() {
+    do await new Promise((resume) => setImmediate(resume));
+    while ((await device.status()).running);
+  }
+
+  const device = {
+    ...(await launch()),
+    link,
+    life,
+    files: files.held,
+    cache: cache.held,
+    idle,
+    query: (text: string, ...params) => sql.query(text, params) as Promise<any[]>,
+    status: () => device.sync.status().read(),
+    setPlan: (plan: 'free' | 'unlimited') =>
+      device.context.write(async (write) =>
+        entitlement.write(write, { ...(await entitlement.read(write.db)), plan }),
+      ),
+
+    async turnOn() {
+      value(await device.sync.turnOn());
+      await device.sync.wake();
+    },
+
+    async advance(ms: number) {
+      const end = life.now + ms;
+      for (;;) {
+        const [next] = [...timers].filter(({ at }) => at <= end).sort((a, b) => a.at - b.at);
+        if (!next) break;
+        timers.delete(next);
+        life.now = Math.max(life.now, next.at);
+        next.callback();
+        await idle();
+      }
+      life.now = end;
+    },
+
+    /** As after a kill: all that was in memory is gone, and so is any open transaction. */
+    async relaunch() {
+      life.stepsLeft = -1;
+      await device.close().catch(() => {});
+      await sql.query('rollback', []).catch(() => {});
+      timers.clear();
+      life.stepsLeft = Infinity;
+      Object.assign(device, await launch());
+    },
+
+    async dispose() {
+      await device.close();
+      await sql.close();
+    },
+
+    /** The texts of a page, the shown one first. */
+    texts: async (id: string) =>
+      value(await device.conflicts.of(id).read()).map(({ text }) => text),
+  };
+  if (unlimited) await device.setPlan('unlimited');
+  return device;
+}
+
+export const picture = (words: string) => codec.encodeUtf8(words);
+
+/** Syncs devices in turn, twice, so that each has what every other had. */
+export async function syncAll(...all: Device[]) {
+  for (const device of [...all, ...all]) await device.sync.wake();
+  for (const device of all)
+    expect([(await device.status()).problem, ...device.life.reports]).toEqual([null]);
+}
+
+/** Two devices that both hold a page saying "tea". */
+export async function pair<S extends Service>(service: S) {
+  const [a, b] = [await openDevice(service), await openDevice(service)];
+  const { bookId, bookmarkId } = await a.addBook();
+  const page = await a.addPage(bookmarkId, { title: 'List', text: 'tea' });
+  await a.turnOn();
+  await b.turnOn();
+  await syncAll(a, b);
+  return { service, a, b, bookId, bookmarkId, page };
+}

@@ -1,0 +1,112 @@
+// Both real adapters, each on a stand-in for its service. Nothing here opens a connection.
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import {
+  createSandboxDrive,
+  type DriveReply,
+  type DriveRequest,
+} from '../../../src/cli/sandbox/drive';
+import { CloudError } from '@/core/cloud';
+import { createCloudKit } from '@/platform/cloudkit';
+import { createDrive } from '@/platform/drive';
+import { codec } from '@/platform/node';
+import { failure, fakeICloud } from './fakeCloudKit';
+import type { Link, Random } from './link';
+
+export const SERVICES = { Drive: drive, CloudKit: cloudKit };
+export type Service = ReturnType<typeof drive> | ReturnType<typeof cloudKit>;
+
+/** With `random`, its feed and its listings lag and repeat themselves. */
+export function drive(random: Random | null = null) {
+  const root = mkdtempSync(join(tmpdir(), 'sandbox-drive-'));
+  const server = createSandboxDrive(root);
+  const files = (account = 'writer') => [...server.folderOf(account).files.values()];
+
+  function disturb(request: DriveRequest): DriveReply {
+    const { pathname, searchParams: query } = request.url;
+    if (!random || !/\/(changes|files)$/.test(pathname) || request.method !== 'GET')
+      return server.handle(request);
+    if (random.chance(0.3)) query.set('pageSize', String(1 + random.below(4)));
+    if (pathname.endsWith('changes')) {
+      const token = query.get('pageToken');
+      if (random.chance(0.15))
+        return { status: 200, body: JSON.stringify({ changes: [], newStartPageToken: token }) };
+      if (random.chance(0.1)) query.set('pageToken', String(random.below(Number(token) + 1)));
+    }
+    const page = JSON.parse(server.handle(request).body as string);
+    if (page.changes) page.changes = random.shuffle(page.changes);
+    else page.files = random.shuffle(page.files);
+    return { status: 200, body: JSON.stringify(page) };
+  }
+
+  function connect(link: Link, crypto) {
+    const control = {
+      signedIn: true,
+      tokenNumber: 0,
+      /** Answers in place of the service, if it gives anything. */
+      intercept: (_request: DriveRequest): DriveReply | undefined => undefined,
+    };
+    const tokens = {
+      async get() {
+        if (!control.signedIn) throw new CloudError('signed-out');
+        return `sandbox-${link.account}.${control.tokenNumber}`;
+      },
+      clear: async () => void (control.tokenNumber += 1),
+    };
+    async function fetch(address: string, { method, headers, body }) {
+      const url = new URL(address);
+      if (!(await link.reaches(`${method} ${url.pathname}`)))
+        throw new TypeError('Failed to fetch');
+      const header = (name: string) => new Headers(headers).get(name) ?? undefined;
+      const request = { method, url, header, body: Buffer.from(body ?? []) };
+      const reply = control.intercept(request) ?? disturb(request);
+      if (link.losesReply()) throw new TypeError('Failed to fetch');
+      return new Response(reply.body, reply);
+    }
+    const cloud = createDrive({
+      service: 'drive',
+      base: 'http://drive.invalid',
+      fetch,
+      tokens,
+      network: link.network,
+      codec,
+      crypto,
+    });
+    return Object.assign(control, { cloud, signOut: () => void (control.signedIn = false) });
+  }
+
+  return {
+    connect,
+    files,
+    contents: (account = 'writer') =>
+      files(account).map(({ id }) => server.folderOf(account).read(id)),
+    wipe: () => files().forEach(({ id }) => server.folderOf('writer').remove(id)),
+    dispose: () => rmSync(root, { recursive: true, force: true }),
+  };
+}
+
+export function cloudKit(random: Random | null = null) {
+  const iCloud = fakeICloud(random);
+  return {
+    ...iCloud,
+    connect(link: Link, crypto) {
+      const control = iCloud.connect(link);
+      const cloud = createCloudKit({
+        native: control.native,
+        network: link.network,
+        codec,
+        crypto,
+      });
+      return Object.assign(control, { cloud, signOut: () => void (control.status = 'noAccount') });
+    },
+    contents: (account = 'writer') =>
+      iCloud
+        .recordsOf(account)
+        .map(({ payload, asset }) =>
+          Buffer.concat([Buffer.from(payload), Buffer.from(asset ?? '', 'base64')]),
+        ),
+    wipe: () => void iCloud.zones.set('writer', failure('userDeletedZone')),
+    dispose() {},
+  };
+}
