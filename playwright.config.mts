@@ -24,7 +24,7 @@ export default defineConfig({
     },
   },
   webServer: {
-    command: 'node scripts/start.mts',
+    command: 'node scripts/journal.mts',
     env: { PORT: port },
     port: Number(port),
     timeout: 600_000,

@@ -1,14 +1,66 @@
 import { join } from 'node:path';
-import { program } from 'commander';
+import { InvalidArgumentError, program } from 'commander';
+import { NewerLibraryError } from '@/core';
 import { Failure } from './failure';
+import { withLibrary } from './library';
+import { printPages, printSearch } from './read';
 import { serve } from './serve';
+import { exportFile, importFile } from './transfer';
+
+interface Options {
+  library: string;
+  replace?: boolean;
+  limit: number;
+}
 
 program
   .name('book-style-journal')
   .description('With no command, serves the app on this computer.')
   .action(() => serve(join(import.meta.dirname, 'web')));
 
+function command(name: string, description: string) {
+  return program
+    .command(name)
+    .description(description)
+    .requiredOption('--library <dir>', 'the folder of the library, made if missing');
+}
+
+function wholeNumber(text: string): number {
+  if (!/^[1-9]\d{0,8}$/.test(text)) throw new InvalidArgumentError('Give a number from 1 up.');
+  return Number(text);
+}
+
+command('import <path>', 'bring in a backup, merging it by default')
+  .option('--replace', 'put what the file lacks in the trash, and overwrite the rest')
+  .action((path: string, { library, replace }: Options) =>
+    withLibrary(library, (journal) => importFile(journal, path, !!replace)),
+  );
+
+command('export <file>', 'write a backup').action((file: string, { library }: Options) =>
+  withLibrary(library, (journal) => exportFile(journal, file)),
+);
+
+command('pages', 'print a JSON line for each page').action(({ library }: Options) =>
+  withLibrary(library, printPages),
+);
+
+command('search <query...>', 'print a JSON line for each query')
+  .option('--limit <n>', 'the most hits for a query', wholeNumber, 50)
+  .action((queries: string[], { library, limit }: Options) =>
+    withLibrary(library, (journal) => printSearch(journal, queries, limit)),
+  );
+
+// A reader such as `head` may stop early, and that is no failure.
+process.stdout.on('error', (error: NodeJS.ErrnoException) =>
+  process.exit(error.code === 'EPIPE' ? 0 : 1),
+);
+
 await program.parseAsync().catch((error: unknown) => {
-  console.error(error instanceof Failure ? error.message : error);
+  // Errors of the system and of SQLite have a code, and name their cause well enough.
+  const isExpected =
+    error instanceof Failure ||
+    error instanceof NewerLibraryError ||
+    (error instanceof Error && 'code' in error);
+  console.error(isExpected ? error.message : error);
   process.exitCode = 1;
 });

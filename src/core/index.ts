@@ -1,4 +1,5 @@
 import { pick } from 'es-toolkit';
+import { createBackup } from './backup/backup';
 import { createKeyring } from './crypto/keyring';
 import { createChanges } from './db/changes';
 import { createChores } from './db/chores';
@@ -6,6 +7,7 @@ import { connect } from './db/connect';
 import { migrate } from './db/migrate';
 import { createLibrary } from './library/library';
 import { createPages } from './library/pages';
+import { readTexts } from './library/reader';
 import { discardBlankPages, openVisit } from './library/visit';
 import { createLock } from './lock/lock';
 import { createPhotos } from './photos/photos';
@@ -22,6 +24,8 @@ import { createHolds } from './write/holds';
 import { installId } from './write/install';
 import { createWriter } from './write/writer';
 
+export type { ImportReport, Mode as ImportMode } from './backup/apply';
+export type { ImportRefusal, PreparedImport } from './backup/backup';
 export type { LiveQuery } from './db/changes';
 export { NewerLibraryError } from './db/migrate';
 export { cleanTitle, type Place } from './library/library';
@@ -80,14 +84,19 @@ export function createJournal(context: Context) {
     watch: changes.watch,
     library: createLibrary(context, planAllows),
     pages: createPages(db),
+    texts: (pageIds: string[]) => readTexts(context, pageIds),
     visit: (pageId: string) => openVisit(context, photos, pageId),
     photos: pick(photos, ['read', 'thumbnail', 'ofPage']),
     trash,
     search: createSearch(context, indexer),
     lock: createLock(context, photos, indexer),
+    backup: createBackup(context, photos, indexer),
     settings: createSettings(context),
     sync,
     conflicts: createConflicts(context),
+
+    /** Finishes the background work that is waiting. */
+    settle: chores.runAll,
 
     /** Purges the trash and finishes all background work. Call it on launch and on foreground. */
     async tidy(): Promise<void> {

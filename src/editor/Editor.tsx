@@ -1,9 +1,10 @@
 'use dom';
 
-import type { Editor as Tiptap } from '@tiptap/core';
+import type { Editor as Tiptap, JSONContent } from '@tiptap/core';
 import { mapKeys } from 'es-toolkit';
 import { useDOMImperativeHandle, type DOMImperativeFactory, type DOMProps } from 'expo/dom';
 import { useEffect, useLayoutEffect, useRef, useState, type CSSProperties, type Ref } from 'react';
+import { documentOf } from '@/core/document/document';
 import { languageOfText } from '@/i18n/language';
 import type { EditorActions, EditorHandle, EditorHead, EditorLook, Opened } from './bridge';
 import { createEditor, runCommand } from './createEditor';
@@ -64,9 +65,7 @@ export default function Editor({ ref, ...props }: EditorProps) {
   );
 
   function overflow(text: string, tooLong: boolean) {
-    const lines = text
-      .split('\n')
-      .map((line) => ({ type: 'paragraph', content: line ? [{ type: 'text', text: line }] : [] }));
+    const lines = (JSON.parse(documentOf(text)) as JSONContent).content!;
     editor.current?.chain().insertContentAt(0, lines).run();
     editor.current?.view.focus();
     if (tooLong) props.onLimit?.('title');

@@ -4,7 +4,7 @@ import { Placeholder } from '@tiptap/extensions';
 import { redoDepth, undoDepth } from '@tiptap/pm/history';
 import type { Node } from '@tiptap/pm/model';
 import { StarterKit } from '@tiptap/starter-kit';
-import { digest } from '@/core/document/document';
+import { digest, documentOf, withPhotosAtEnd } from '@/core/document/document';
 import { describeChange, limits } from './blocks';
 import { FORMATS, type Command, type Opened } from './bridge';
 import { pasteHandlers } from './paste';
@@ -93,11 +93,5 @@ function report(editor: Editor, host: Host): void {
 
 function asPlainText(bodyJson: string): JSONContent {
   const { plainText, photoIds } = digest(bodyJson);
-  const lines = plainText
-    .split('\n')
-    .map((text) => ({ type: 'paragraph', content: text ? [{ type: 'text', text }] : [] }));
-  return {
-    type: 'doc',
-    content: [...lines, ...photoIds.map((id) => ({ type: 'photo', attrs: { id } }))],
-  };
+  return JSON.parse(withPhotosAtEnd(documentOf(plainText), photoIds)) as JSONContent;
 }

@@ -1,19 +1,14 @@
-import { File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
-import { Dimensions, Linking } from 'react-native';
+import { Linking } from 'react-native';
 import type { Device } from '@/screens/device';
 import { codec } from './codec';
+import { documents } from './documents';
+import { cache } from './files';
 import { photoPicker } from './photoPicker';
 import { hideFromSwitcher } from './switcher';
-import { isSystemScreenOpen, withSystemScreen } from './systemScreens';
-
-export function shareFile(file: File, mimeType: string): Promise<void> {
-  // An iPad shows the sheet as a popover, which must point at something.
-  const anchor = { x: Dimensions.get('window').width - 48, y: 48, width: 1, height: 1 };
-  return withSystemScreen(() => shareAsync(file.uri, { mimeType, anchor }));
-}
+import { isSystemScreenOpen } from './systemScreens';
 
 export const device: Device = {
+  ...documents,
   photoPicker,
   isSystemScreenOpen,
   showJpeg: (bytes) => ({ uri: `data:image/jpeg;base64,${codec.toBase64(bytes)}`, release() {} }),
@@ -21,10 +16,8 @@ export const device: Device = {
 
   async share({ name, mime, bytes }) {
     // The receiver may go on reading after the sheet closes, so a lock or the next launch removes it.
-    const file = new File(Paths.cache, 'library', 'shared', name);
-    file.create({ intermediates: true, overwrite: true });
-    await file.write(bytes);
-    await shareFile(file, mime);
+    await cache.write(`shared/${name}`, bytes);
+    await documents.shareCached(`shared/${name}`, mime);
   },
 
   openSettings: () => void Linking.openSettings(),

@@ -1,10 +1,12 @@
 import type { Device } from '@/screens/device';
 import { codec } from './codec';
+import { documents } from './documents';
 import { photoPicker } from './photoPicker';
 import { isSystemScreenOpen } from './systemScreens';
 import { download } from './web/blob';
 
 export const device: Device = {
+  ...documents,
   photoPicker,
   isSystemScreenOpen,
   showJpeg(bytes) {

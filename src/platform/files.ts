@@ -47,5 +47,6 @@ function folderFiles(root: () => Directory): Files {
   };
 }
 
+export const cachedFile = (path: string) => new File(Paths.cache, 'library', path);
 export const files = folderFiles(() => Paths.document);
 export const cache = folderFiles(() => Paths.cache);

@@ -1,7 +1,7 @@
-import type { Bytes, ImageInput } from '@/core/ports';
+import type { Bytes, ImageInput, Source } from '@/core/ports';
 
 /** What screens need from the platform. `start.ts` supplies it. */
-export interface Device {
+export interface Device extends Documents {
   photoPicker: PhotoPicker;
   /** Makes a JPEG in memory showable by an image view, until it is released. */
   showJpeg(bytes: Bytes): { uri: string; release(): void };
@@ -16,6 +16,15 @@ export interface Device {
   hideFromSwitcher?(): () => void;
   /** Has a browser ask before it closes the tab on unsaved work. Returns the way to stop. */
   guardExit?(hasUnsavedWork: () => boolean): () => void;
+}
+
+/** Whole files, in and out. */
+export interface Documents {
+  /** Offers a file of the core's cache to the share sheet; in the browser, downloads it. */
+  shareCached(path: string, mime: string): Promise<void>;
+  saveCachedToFolder?(path: string): Promise<void>;
+  /** Must be called from a tap. Null if it is cancelled. `release` closes it and deletes any copy. */
+  pickFile(): Promise<{ name: string; open(): Promise<Source>; release(): Promise<void> } | null>;
 }
 
 export interface PhotoPicker {

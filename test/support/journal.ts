@@ -1,7 +1,7 @@
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createJournal, openContext, type Journal } from '@/core';
+import { createJournal, isDiskFull, openContext, type Journal } from '@/core';
 import { entitlement } from '@/core/plan/limits';
 import { edit, setFields } from '@/core/record/acts';
 import { blankRecord } from '@/core/record/record';
@@ -19,6 +19,10 @@ export function tempFolder() {
 export function value<T>(result: { ok: true; value: T } | { ok: false; reason: string }): T {
   if (!result.ok) throw new Error(`Refused: ${result.reason}`);
   return result.value;
+}
+
+export function unlessDiskFull(error: unknown) {
+  if (!isDiskFull(error)) throw error;
 }
 
 export type Library = Awaited<ReturnType<typeof openLibrary>>;
@@ -47,6 +51,7 @@ export async function openLibrary({ folder = tempFolder(), unlimited = true, now
   });
   const ports = {
     ...real,
+    report: unlessDiskFull,
     sql: {
       ...real.sql,
       async query(sql, params) {

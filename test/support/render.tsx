@@ -1,5 +1,6 @@
-import { renderRouter } from 'expo-router/testing-library';
-import { act, configure, fireEvent, screen } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/testing-library';
+import { configure, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
 import { Dimensions } from 'react-native';
 import { start } from '@/start';
 import { builders } from './journal';
@@ -15,18 +16,15 @@ export async function onPhone<T>(work: (library: any) => Promise<T>): Promise<T>
 /** The real routes, on the phones' adapters. */
 export async function launch(initialUrl = '/', [width, height] = [390, 844]) {
   Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } });
-  // The router's helper would freeze time, but SQLite, files and images here take real time.
-  await renderRouter('src/app', { initialUrl });
-  await act(
-    async () =>
-      void jest.useFakeTimers({
-        advanceTimers: true,
-        doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
-      }),
-  );
+  // The router's own helper would freeze time, but SQLite, files and images here take real time.
+  process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+  await render(<ExpoRoot context={getMockContext('src/app')} location={initialUrl} />);
 }
 
-export const tap = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+/** Like a finger, it does not wait for what the press sets going, which may be a sheet's answer. */
+export async function tap(name: string | RegExp, role = 'button') {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
 export const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);

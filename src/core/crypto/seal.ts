@@ -12,6 +12,9 @@ export interface Subject {
   id: string;
 }
 
+/** The encapsulated key and the tag: how much longer a ciphertext is than its plain text. */
+export const SEAL_OVERHEAD = 65 + 16;
+
 /** HPKE (RFC 9180) with P-256, HKDF-SHA256 and AES-256-GCM. Loaded on first use. */
 export async function cipherSuite() {
   const hpke = await import('@hpke/core');

@@ -83,6 +83,23 @@ export function digest(bodyJson: string): Digest {
   return { plainText, photoIds: [...photoIds], known, fault };
 }
 
+/** A document of one paragraph a line. */
+export function documentOf(text: string): string {
+  const content = text
+    .split(/\r\n?|\n/)
+    .map((line) => ({
+      type: 'paragraph',
+      ...(line && { content: [{ type: 'text', text: line }] }),
+    }));
+  return JSON.stringify({ type: 'doc', content });
+}
+
+export function withPhotosAtEnd(bodyJson: string, photoIds: string[]): string {
+  const root = JSON.parse(bodyJson) as DocumentNode;
+  const photos = photoIds.map((id) => ({ type: 'photo', attrs: { id } }));
+  return JSON.stringify({ ...root, content: [...(root.content ?? []), ...photos] });
+}
+
 /** The first line that says anything, cut to what a list can show. */
 export function excerptOf(plainText: string): string {
   const start = Math.max(0, plainText.search(/\S/));

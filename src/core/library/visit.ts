@@ -35,6 +35,7 @@ export function openVisit(context: Context, photos: Photos, pageId: string) {
   const replaced = new Set<string>();
   let last: { version: string; trail: Trail } | undefined;
   let readOnly = false;
+  let loadedTitle = '';
 
   async function inTurn<T>(work: () => Promise<T>): Promise<T> {
     await turn.acquire();
@@ -57,13 +58,16 @@ export function openVisit(context: Context, photos: Photos, pageId: string) {
     if (fault === 'not-a-document') return refuse('damaged');
     const { origin: version, title } = row;
     replaced.delete(version);
+    loadedTitle = title;
     return ok({ version, title, entryDate: row.entryDate!, bodyJson: body.value, readOnly });
   }
 
   async function save(draft: Draft & { base: string }): Promise<Result<string, SaveRefusal>> {
     const { title, entryDate, bodyJson } = draft;
     if (readOnly) return refuse('read-only');
-    if (isLongerThan(title, LIMITS.pageTitle)) return refuse('title-length');
+    // An import may have brought a longer title, which must not make the page unsavable.
+    if (title !== loadedTitle && isLongerThan(title, LIMITS.pageTitle))
+      return refuse('title-length');
     if (!isDay(entryDate)) throw new Error(`${entryDate} is no day`);
     const text = digest(bodyJson);
     if (text.fault) return refuse(text.fault);

@@ -142,6 +142,7 @@ export function createLock(context: Context, photos: Photos, indexer: Indexer) {
     /** Whether any key is in memory, this very moment. */
     isOpen: () => keyring.size() > 0,
     onChange: (listener: () => void) => context.changes.subscribe([KEYS], listener),
+    keyCount: async () => (await loadKeys(db)).length,
     lockPages,
     unlockPages,
 

@@ -4,6 +4,7 @@ import { topics } from '../db/changes';
 import { listOf, literal, type Db } from '../db/connect';
 import { localValue } from '../db/local';
 import { DAY } from '../limits';
+import type { Job } from '../result';
 import { fold } from '../text/fold';
 import { tokenize } from '../text/tokens';
 import type { Context } from '../write/context';
@@ -57,11 +58,12 @@ export function createIndexer({ db, write, chores, changes, ports }: Context) {
     });
   }
 
-  async function run(bytes: number, stopping: () => boolean) {
+  async function run(bytes: number, stopping: () => boolean, onStep?: (pages: number) => void) {
     if (!checked) await remakeIfNeeded();
     checked = true;
     while (!stopping() && (await unindexed(db).select('id').limit(1).executeTakeFirst())) {
-      await write((write) => indexSome(write, bytes));
+      const pages = await write((write) => indexSome(write, bytes));
+      onStep?.(pages);
       changes.announce([INDEX_PROGRESS]);
       await ports.clock.breathe();
     }
@@ -113,6 +115,7 @@ export function createIndexer({ db, write, chores, changes, ports }: Context) {
     await sql`
       update records set "indexed" = 1, searchId = value ->> 1
       from json_each(${JSON.stringify(ids)}) where records.id = value ->> 0`.execute(db);
+    return pages.length;
   }
 
   /** Deleted tokens stay in the index until its segments are merged. Steps keep each write short. */
@@ -141,7 +144,26 @@ export function createIndexer({ db, write, chores, changes, ports }: Context) {
     delay: 3000,
     run: (stopping) => run(STEP.background, stopping),
   });
-  return { catchUp: () => run(STEP.awaited, () => false), scrub };
+
+  async function backlog(): Promise<number> {
+    return (
+      await unindexed(db)
+        .select(sql<number>`count(*)`.as('count'))
+        .executeTakeFirstOrThrow()
+    ).count;
+  }
+
+  async function catchUp({ signal, onProgress }: Job = {}): Promise<void> {
+    const total = onProgress ? await backlog() : 0;
+    let done = 0;
+    await run(
+      STEP.awaited,
+      () => !!signal?.aborted,
+      (pages) => onProgress?.((done += pages), total),
+    );
+  }
+
+  return { catchUp, backlog, scrub };
 }
 
 /** Gives a page the next free row id of its day, or the one it has if that is of the day. */

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { topics, type LiveQuery } from '../db/changes';
-import { listOf, literal } from '../db/connect';
+import { listOf } from '../db/connect';
 import { isLongerThan, LIMITS } from '../limits';
 import { ok, refuse, type Result } from '../result';
 import { createMatcher, type Highlighted } from '../text/match';
@@ -108,12 +108,6 @@ export function createSearch({ db }: Context, indexer: Indexer) {
     return rows.map(({ year }) => year);
   }
 
-  async function readBacklog(): Promise<number> {
-    const waiting = db.selectFrom('records').where('indexed', '=', literal(0));
-    return (await waiting.select(sql<number>`count(*)`.as('count')).executeTakeFirstOrThrow())
-      .count;
-  }
-
   return {
     find,
     /** Results that are out of sight follow only locks and deletions, not every autosave. */
@@ -131,7 +125,7 @@ export function createSearch({ db }: Context, indexer: Indexer) {
     backlog: (): LiveQuery<number> => ({
       key: 'backlog',
       topics: [INDEX_PROGRESS],
-      read: readBacklog,
+      read: indexer.backlog,
     }),
   };
 }

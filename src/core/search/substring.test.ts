@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { exported, imported } from '@test/support/backups';
 import { closeLibraries, openLibrary, value, type Library } from '@test/support/journal';
 import { digest } from '../document/document';
 import { fold } from '../text/fold';
@@ -58,6 +59,11 @@ const WRITES: Record<string, (world: World) => Promise<unknown>> = {
   restore: ({ library, id }) => library.trash.restore([id]),
   destroy: ({ library }) => library.trash.empty(),
   tidy: ({ library }) => library.tidy(),
+  async replace(world) {
+    const file = await exported(world.library);
+    await WRITES.edit(world);
+    await imported(world.library, file, 'replace');
+  },
   lock: ({ library, id }) => library.lock.lockPages([id]),
   unlock: ({ library, id }) => library.lock.unlockPages([id]),
 };

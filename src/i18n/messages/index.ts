@@ -1,7 +1,8 @@
+import { backup } from './backup';
 import { common } from './common';
 import { library } from './library';
 import { lock } from './lock';
 import { page } from './page';
 import { search } from './search';
 
-export const MESSAGES = { ...common, ...library, ...lock, ...page, ...search };
+export const MESSAGES = { ...backup, ...common, ...library, ...lock, ...page, ...search };

@@ -7,9 +7,7 @@ export interface CloudKitModule {
   saveZone(): Answer<object>;
   deleteZone(): Answer<object>;
   /** Leaves the assets out. */
-  changes(
-    token: string | null,
-  ): Answer<{
+  changes(token: string | null): Answer<{
     records: (NativeRecord | Failure)[];
     deleted: string[];
     token: string;

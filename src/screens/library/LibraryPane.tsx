@@ -6,6 +6,7 @@ import { Cover } from '@/design/Cover';
 import { EmptyState, Screen, ScreenTitle, TopBar } from '@/design/Screen';
 import { space } from '@/design/theme';
 import { useWords } from '@/i18n';
+import { BackupReminder } from '../backup/BackupSection';
 import { useJournal, useLive } from '../shared/app';
 import { useShelfActions } from '../shared/useShelfActions';
 import { Shelf } from './Shelf';
@@ -39,6 +40,7 @@ export function LibraryPane({ tree = false }: { tree?: boolean }) {
         ))}
       </TopBar>
       <ScreenTitle>{t('library')}</ScreenTitle>
+      <BackupReminder />
       {books?.length === 0 ? (
         <EmptyState
           picture={<ThreeBooks />}

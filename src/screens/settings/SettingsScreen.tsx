@@ -5,6 +5,7 @@ import { Screen, ScreenTitle, TopBar } from '@/design/Screen';
 import { Text } from '@/design/Text';
 import { space } from '@/design/theme';
 import { useWords } from '@/i18n';
+import { BackupSection } from '../backup/BackupSection';
 import { LockSection } from '../lock/LockSection';
 import { BackButton } from '../shared/navigation';
 import { GeneralSection } from './GeneralSection';
@@ -21,6 +22,7 @@ export function SettingsScreen() {
         contentContainerStyle={[styles.content, { paddingHorizontal: margin, paddingBottom }]}
       >
         <LockSection />
+        <BackupSection />
         <GeneralSection />
         <Text variant="caption" tone="muted" style={styles.note}>
           {t('privacyNote')} {Platform.OS === 'ios' && t('deviceBackupNote')}

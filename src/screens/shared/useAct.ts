@@ -3,7 +3,11 @@ import { useWords, type MessageKey } from '@/i18n';
 import { usePasswords } from '../lock/usePasswords';
 import { useDialogs } from './dialogs';
 
-const REFUSALS: Record<string, MessageKey> = { missing: 'missing', damaged: 'damaged' };
+const REFUSALS: Record<string, MessageKey> = {
+  missing: 'missing',
+  damaged: 'damaged',
+  'no-space': 'diskFull',
+};
 
 type Accepted<T> = Exclude<T, Refusal<string>>;
 

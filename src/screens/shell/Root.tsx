@@ -6,6 +6,7 @@ import { KeyboardProvider, useFontsSettled } from '@/design/host';
 import { OverlayHost } from '@/design/Overlays';
 import { EmptyState, Screen } from '@/design/Screen';
 import { useWords } from '@/i18n';
+import { ExportButton } from '../backup/BackupSection';
 import type { Device } from '../device';
 import { Privacy } from '../lock/Privacy';
 import { createDrafts } from '../page/drafts';
@@ -87,7 +88,7 @@ function Opened() {
     <Look settings={settings}>
       <Boundary>
         <OverlayHost above={<Privacy />}>
-          <Boundary>
+          <Boundary waysOut={<ExportButton />}>
             <Shell />
           </Boundary>
         </OverlayHost>

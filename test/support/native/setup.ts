@@ -62,6 +62,7 @@ jest.mock('expo-screen-capture', () => {
     disableAppSwitcherProtectionAsync: set(false),
   };
 });
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-image', () => ({ Image: require('react-native').View }));
 jest.mock('react-native-keyboard-controller', () =>

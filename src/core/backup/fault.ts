@@ -1,0 +1,15 @@
+export type Cause =
+  'not-a-backup' | 'not-utf8' | 'cut-short' | 'newer-version' | 'bad-record' | 'too-large';
+
+/** Why a file cannot be imported. It is thrown inside the reader, and leaves the core as a refusal. */
+export class BadFile extends Error {
+  /** `where` names the record and field, such as `pages[3].title`. */
+  constructor(
+    readonly why: Cause,
+    readonly where = '',
+  ) {
+    super(`${why} ${where}`);
+  }
+}
+
+export class Cancelled extends Error {}

@@ -1,0 +1,207 @@
+import * as v from 'valibot';
+import { SEAL_OVERHEAD } from '../crypto/seal';
+import { BATCH } from '../db/connect';
+import type { PhotosTable } from '../db/schema/photos';
+import { digest, documentOf } from '../document/document';
+import type { KeyRecord } from '../lock/keys';
+import type { Photos } from '../photos/photos';
+import type { Bytes } from '../ports';
+import type { Kind } from '../record/record';
+import type { Context } from '../write/context';
+import { BadFile } from './fault';
+import { LISTS, type Entry, type EntryWriting, type ListName, type Spelled } from './format';
+
+export const STAGING = 'import';
+const SPILL_AT = 1_000_000;
+const PATHS_AT_ONCE = 64;
+
+/** Something in a file that is wrong, but costs no writing. */
+export interface Problem {
+  kind: 'parent-missing' | 'photo-missing' | 'photo-without-page' | 'text-reformatted';
+  /** The title of what it concerns, or else its id. */
+  name: string;
+}
+
+export type Stage = ReturnType<typeof createStage>;
+
+/**
+ * Holds an import that has been read and checked but not applied. Texts wait in the cache and photos
+ * in files that nothing owns yet, so its memory stays small and a kill leaves nothing for long.
+ */
+export function createStage({ db, ports, heldPages }: Context, { files }: Photos) {
+  const { cache, codec, images } = ports;
+  const folder = `${STAGING}/${ports.crypto.randomUUID()}`;
+  const held = {
+    keys: [] as KeyRecord[],
+    books: [] as Entry<'books'>[],
+    bookmarks: [] as Entry<'bookmarks'>[],
+  };
+  const spills = {
+    pages: { count: 0, open: [] as string[], size: 0 },
+    versions: { count: 0, open: [] as string[], size: 0 },
+  };
+  const kinds = new Map<string, Kind>();
+  const photos = new Map<string, PhotosTable>();
+  /** For each key that something is encrypted to, the first such record. */
+  const keysNamed = new Map<string, string>();
+  const problems: Problem[] = [];
+  const releases: (() => void)[] = [];
+  const freePaths: string[] = [];
+  const seen = { pages: 0, locked: 0, lockedButReadable: false };
+
+  function check<Name extends ListName>(name: Name, spelled: unknown, where: string): Entry<Name> {
+    const result = v.safeParse(LISTS[name], spelled, { abortEarly: true });
+    if (result.success) return result.output as Entry<Name>;
+    throw new BadFile(
+      'bad-record',
+      [where, v.getDotPath(result.issues[0])].filter(Boolean).join('.'),
+    );
+  }
+
+  function claim(id: string, kind: Kind, where: string) {
+    if (kinds.has(id)) throw new BadFile('bad-record', `${where}.id`);
+    kinds.set(id, kind);
+  }
+
+  /** Text that is not a document is kept as plain paragraphs. */
+  function checkWriting(writing: EntryWriting, where: string) {
+    if (writing.sealed)
+      keysNamed.set(writing.sealed.keyId, keysNamed.get(writing.sealed.keyId) ?? where);
+    let { fault } = writing.sealed ? { fault: undefined } : digest(writing.bodyJson);
+    if (fault === 'not-a-document') {
+      if (writing.bodyJson)
+        problems.push({ kind: 'text-reformatted', name: writing.title || where });
+      writing.bodyJson = documentOf(writing.plainText || writing.bodyJson);
+      ({ fault } = digest(writing.bodyJson));
+    }
+    if (fault) throw new BadFile('too-large', `${where}.bodyJson`);
+    writing.plainText = '';
+  }
+
+  async function spill(name: keyof typeof spills, entry?: object) {
+    const list = spills[name];
+    if (entry) list.size += list.open[list.open.push(JSON.stringify(entry)) - 1]!.length;
+    if (list.open.length === 0 || (entry && list.open.length < BATCH && list.size < SPILL_AT))
+      return;
+    await cache.write(
+      `${folder}/${name}-${list.count++}`,
+      codec.encodeUtf8(`[${list.open.splice(0).join()}]`),
+    );
+    list.size = 0;
+  }
+
+  async function nextPath(): Promise<string> {
+    if (freePaths.length === 0) {
+      const { paths, release } = await files.reserve(PATHS_AT_ONCE);
+      freePaths.push(...paths);
+      releases.push(release);
+    }
+    return freePaths.pop()!;
+  }
+
+  /** Takes a photo's file as it is. One that the library already has is not written again. */
+  async function addPhoto(photo: Omit<Entry<'photos'>, 'base64'>, file: Bytes): Promise<void> {
+    const { id, pageId, keyId = null } = photo;
+    if (photos.has(id) || file.length === 0) return;
+    const size =
+      photo.width && photo.height
+        ? photo
+        : keyId
+          ? null
+          : await images.toJpeg(file, { maxEdge: 1e6, quality: 0.1 });
+    if (!size) return;
+    const own = await db
+      .selectFrom('photos')
+      .select('localPath')
+      .where('id', '=', id)
+      .executeTakeFirst();
+    const isHere = own?.localPath && (await ports.files.open(own.localPath));
+    if (isHere) {
+      await isHere.close();
+      releases.push(heldPages.hold(pageId));
+    }
+    const localPath = isHere ? null : await nextPath();
+    if (localPath) await ports.files.write(localPath, file);
+    const bytes = file.length - (keyId ? SEAL_OVERHEAD : 0);
+    const createdAt = photo.createdAt ?? ports.clock.now();
+    photos.set(id, {
+      id,
+      pageId,
+      localPath,
+      keyId,
+      width: size.width!,
+      height: size.height!,
+      bytes,
+      createdAt,
+      loose: 1,
+    });
+  }
+
+  /** Checks a record in a backup's spelling, and keeps it. `where` names it in an error. */
+  async function add<Name extends ListName>(
+    name: Name,
+    spelled: Spelled<Name>,
+    where: string = name,
+  ): Promise<void> {
+    if (name === 'keys') held.keys.push(check('keys', spelled, where));
+    else if (name === 'books')
+      claim(held.books[held.books.push(check('books', spelled, where)) - 1]!.id, 'book', where);
+    else if (name === 'bookmarks')
+      claim(
+        held.bookmarks[held.bookmarks.push(check('bookmarks', spelled, where)) - 1]!.id,
+        'bookmark',
+        where,
+      );
+    else if (name === 'pages') await addPage(check('pages', spelled, where), where);
+    else if (name === 'versions') await addVersion(check('versions', spelled, where), where);
+    else await addSpelledPhoto(check('photos', spelled, where), where);
+  }
+
+  async function addPage(page: Entry<'pages'>, where: string) {
+    claim(page.id, 'page', where);
+    for (const writing of [page, ...page.rivals]) checkWriting(writing, where);
+    page.locked ||= !!page.sealed;
+    seen.pages += 1;
+    seen.locked += Number(page.locked);
+    seen.lockedButReadable ||= page.locked && !page.sealed;
+    await spill('pages', page);
+  }
+
+  async function addVersion(version: Entry<'versions'>, where: string) {
+    checkWriting(version, where);
+    await spill('versions', version);
+  }
+
+  async function addSpelledPhoto({ base64, ...photo }: Entry<'photos'>, where: string) {
+    if (photo.keyId) keysNamed.set(photo.keyId, keysNamed.get(photo.keyId) ?? where);
+    let file: Bytes;
+    try {
+      // Some programs wrap base64 in lines.
+      file = codec.fromBase64(base64.includes('\n') ? base64.replace(/\s/g, '') : base64);
+    } catch {
+      throw new BadFile('bad-record', `${where}.base64`);
+    }
+    await addPhoto(photo, file);
+  }
+
+  /** Reads the staged pages or versions back, a batch at a time. */
+  async function eachBatch<Name extends keyof typeof spills>(
+    name: Name,
+    take: (entries: Entry<Name>[]) => Promise<void>,
+  ) {
+    await spill(name);
+    for (let number = 0; number < spills[name].count; number++) {
+      const bytes = await cache.read(`${folder}/${name}-${number}`);
+      if (!bytes) throw new Error('The system cleared the import before it was applied');
+      await take(JSON.parse(codec.decodeUtf8(bytes)) as Entry<Name>[]);
+    }
+  }
+
+  async function discard(): Promise<void> {
+    releases.splice(0).forEach((release) => release());
+    await cache.remove(folder);
+    await files.removeStrays();
+  }
+
+  return { ...held, kinds, photos, keysNamed, problems, seen, add, addPhoto, eachBatch, discard };
+}

@@ -1,0 +1,30 @@
+import { listOf } from '../db/connect';
+import { shownContent } from '../record/record';
+import type { Result } from '../result';
+import { toStored } from '../write/change';
+import type { Context } from '../write/context';
+
+export interface PageText {
+  body: Result<string, 'locked' | 'damaged'>;
+  photoIds: string[];
+}
+
+/** The shown texts of some pages, by id, for reading rather than editing. */
+export async function readTexts(
+  { db, keyring }: Context,
+  ids: string[],
+): Promise<Map<string, PageText>> {
+  const rows = await db
+    .selectFrom('records')
+    .innerJoin('bodies', (on) => on.onRef('pageId', '=', 'id').onRef('origin', '=', 'version'))
+    .selectAll('records')
+    .select(['keyId', 'data'])
+    .where('id', 'in', listOf(ids))
+    .execute();
+  const texts = new Map<string, PageText>();
+  for (const row of rows) {
+    const photoIds = shownContent(toStored(row).record)!.body!.photoIds;
+    texts.set(row.id, { body: await keyring.openBody(row.id, row), photoIds });
+  }
+  return texts;
+}

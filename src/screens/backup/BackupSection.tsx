@@ -1,0 +1,46 @@
+import { Button, IconButton } from '@/design/Button';
+import { Banner } from '@/design/Notice';
+import { Row, Section } from '@/design/Section';
+import { useWords } from '@/i18n';
+import { useJournal, useLive } from '../shared/app';
+import { useAct } from '../shared/useAct';
+import { useExport } from './useExport';
+import { useImport } from './useImport';
+
+export function BackupSection() {
+  const { t, dates } = useWords();
+  const last = useLive(useJournal().backup.lastExport());
+  return (
+    <Section
+      title={t('backup')}
+      note={last ? t('lastExport', { when: dates.moment(last) }) : t('neverExported')}
+    >
+      <Row label={t('exportLibrary')} onPress={useExport()} />
+      <Row label={t('importLibrary')} onPress={useImport()} />
+    </Section>
+  );
+}
+
+export function BackupReminder() {
+  const { backup } = useJournal();
+  const { t } = useWords();
+  const exportLibrary = useExport();
+  const act = useAct();
+  if (!useLive(backup.reminder())) return null;
+  return (
+    <Banner body={t('backupReminder')}>
+      <Button label={t('export')} onPress={exportLibrary} />
+      <IconButton
+        icon="x"
+        tone="muted"
+        label={t('dismiss')}
+        onPress={() => act(backup.dismissReminder)}
+      />
+    </Banner>
+  );
+}
+
+/** For the error screen: whatever has gone wrong, the writing can be taken out. */
+export function ExportButton() {
+  return <Button label={useWords().t('exportLibrary')} onPress={useExport()} />;
+}

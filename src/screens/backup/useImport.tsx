@@ -1,0 +1,105 @@
+import type { ImportMode, ImportRefusal, PreparedImport } from '@/core';
+import { Button } from '@/design/Button';
+import { Sheet } from '@/design/Sheet';
+import { Text } from '@/design/Text';
+import { useWords } from '@/i18n';
+import { usePasswords } from '../lock/usePasswords';
+import { useApp } from '../shared/app';
+import { useDialogs } from '../shared/dialogs';
+import { useAct } from '../shared/useAct';
+import { useJob } from '../shared/useJob';
+import { describeCounts, describeRefusal, describeReport } from './words';
+
+const MOST_LINES = 200;
+
+export function useImport() {
+  const { journal, device } = useApp();
+  const { t } = useWords();
+  const dialogs = useDialogs();
+  const passwords = usePasswords();
+  const runJob = useJob();
+  const act = useAct();
+
+  const tell = (title: string, lines: string[]) =>
+    dialogs.open((close) => (
+      <Sheet title={title} onClose={close}>
+        {lines.slice(0, MOST_LINES).map((line, index) => (
+          <Text
+            key={index}
+            variant={index === 0 ? 'body' : 'excerpt'}
+            tone={index === 0 ? 'ink' : 'muted'}
+          >
+            {line}
+          </Text>
+        ))}
+        {lines.length > MOST_LINES && (
+          <Text tone="muted">{t('andMore', { count: lines.length - MOST_LINES })}</Text>
+        )}
+        <Button filled label={t('done')} onPress={() => close()} />
+      </Sheet>
+    ));
+
+  function explain(refusal: ImportRefusal) {
+    const [title, cause] = describeRefusal(t, refusal);
+    if (refusal.reason === 'cancelled') dialogs.toast(cause);
+    else void tell(title, [cause]);
+  }
+
+  async function chooseMode(prepared: PreparedImport): Promise<ImportMode | undefined> {
+    const mode = await dialogs.open<ImportMode>((close) => (
+      <Contents prepared={prepared} onClose={close} />
+    ));
+    if (mode !== 'replace') return mode;
+    const body = t('replaceNote', { pages: t('pages', { count: prepared.pagesNotInFile }) });
+    return (await dialogs.confirm({
+      title: t('replaceLibrary'),
+      body,
+      action: t('replaceLibrary'),
+    }))
+      ? mode
+      : chooseMode(prepared);
+  }
+
+  async function importFile() {
+    const file = await device.pickFile();
+    if (!file) return;
+    const prepared = await runJob(t('reading'), async (job) =>
+      journal.backup.prepareBackup(await file.open(), job),
+    ).finally(file.release);
+    if (!prepared.ok) return explain(prepared);
+
+    const { needsPassword, apply, discard } = prepared.value;
+    const mode = await chooseMode(prepared.value);
+    if (!mode || (needsPassword && !(await passwords.create()))) return discard();
+    const applied = await runJob(t('importing'), (job) => apply(mode, job));
+    if (applied.ok) void tell(t('imported'), describeReport(t, applied.value));
+    else explain(applied);
+  }
+
+  return () => act(importFile);
+}
+
+function Contents({
+  prepared: { holds, exportedAt },
+  onClose,
+}: {
+  prepared: PreparedImport;
+  onClose(mode?: ImportMode): void;
+}) {
+  const { t, dates } = useWords();
+  const notes = [
+    exportedAt && t('exportedOn', { when: dates.moment(exportedAt) }),
+    holds.locked && t('lockedInFile', { count: holds.locked }),
+    t('mergeNote'),
+  ];
+  return (
+    <Sheet title={t('importLibrary')} onClose={onClose} isForm>
+      <Text>{describeCounts(t, holds)}</Text>
+      <Text variant="excerpt" tone="muted">
+        {notes.filter(Boolean).join('\n')}
+      </Text>
+      <Button filled label={t('merge')} onPress={() => onClose('merge')} />
+      <Button label={t('replace')} onPress={() => onClose('replace')} />
+    </Sheet>
+  );
+}
