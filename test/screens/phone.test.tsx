@@ -1,15 +1,17 @@
 // One file for all that runs under the phones' presets, since each file loads React Native anew.
 import { readdirSync, renameSync } from 'node:fs';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { authenticateAsync, isEnrolledAsync } from 'expo-local-authentication';
 import { shareAsync } from 'expo-sharing';
-import { BackHandler, Linking, Platform } from 'react-native';
+import { AppState, BackHandler, Linking, Platform } from 'react-native';
 import { layoutFor } from '@/design/layout';
 import { openPorts } from '@/platform';
 import { device } from '@/platform/device';
 import { checkPorts } from '../contracts/suite';
-import { value } from '../support/journal';
+import { bytesIn, value } from '../support/journal';
 import { sandbox } from '../support/native/fileSystem';
 import { seascape } from '../support/pictures';
 import { launch, onPhone, tap, type } from '../support/render';
@@ -148,4 +150,117 @@ describe('screens', () => {
     await screen.findByDisplayValue('Harbor');
     expect(screen.getByRole('heading', { name: 'Library' })).toBeOnTheScreen();
   });
+});
+
+describe('the lock', () => {
+  const PASSWORD = 'blue ferry';
+  const listeners = new Set<(state: string) => void>();
+  beforeEach(() => {
+    listeners.clear();
+    Object.assign(AppState, {
+      currentState: 'active',
+      addEventListener: (_, listener) => (
+        listeners.add(listener),
+        { remove: () => listeners.delete(listener) }
+      ),
+    });
+  });
+  const become = (currentState: string) =>
+    act(async () => {
+      Object.assign(AppState, { currentState });
+      Array.from(listeners).forEach((listener) => listener(currentState));
+    });
+  const isHiddenBySystem = () => jest.requireMock('expo-screen-capture').screen.hidden;
+
+  async function openLockedPage(size?: [number, number]) {
+    const { id } = await withPage();
+    await onPhone(async ({ lock }) => {
+      await lock.createPassword(PASSWORD, { deviceUnlock: true });
+      await lock.lockPages([id]);
+    });
+    await launch(`/page/${id}`, size);
+    return id;
+  }
+
+  test('a face opens the page, and the app switcher never shows it', async () => {
+    await openLockedPage([1180, 820]);
+    await screen.findByDisplayValue('The ferry left');
+    expect(isHiddenBySystem()).toBe(true);
+    await become('inactive');
+    expect(screen.getByTestId('cover')).toBeOnTheScreen();
+    await become('background');
+    expect([
+      screen.queryByDisplayValue('The ferry left'),
+      screen.queryByText(/ferry/),
+      isHiddenBySystem(),
+    ]).toEqual([null, null, true]);
+    await become('active');
+    await screen.findByRole('button', { name: 'Unlock' });
+    expect(isHiddenBySystem()).toBe(false);
+  });
+
+  test.each([
+    ['with no fingerprints left', () => jest.mocked(isEnrolledAsync).mockResolvedValue(false)],
+    [
+      'when the face is not recognised',
+      () =>
+        jest.mocked(authenticateAsync).mockResolvedValueOnce({ success: false, error: 'lockout' }),
+    ],
+  ])('%s the password still works', async (_, arrange) => {
+    arrange();
+    await openLockedPage();
+    await type('Password', PASSWORD);
+    await tap('Unlock');
+    expect(await screen.findByDisplayValue('The ferry left')).toBeOnTheScreen();
+    jest.mocked(isEnrolledAsync).mockResolvedValue(true);
+  });
+
+  test.each(['before', 'after'])(
+    'the camera does not lock the page again when its shot comes %s the app is active',
+    async (order) => {
+      await openLockedPage();
+      await screen.findByDisplayValue('The ferry left');
+      const camera = Promise.withResolvers<any>();
+      jest.mocked(ImagePicker.launchCameraAsync).mockReturnValueOnce(camera.promise);
+      await tap('Take a photo');
+      await become('background');
+      if (order === 'after') await become('active');
+      camera.resolve(await shot());
+      await waitFor(() => expect(readdirSync(`${sandbox.root}/caches/ImagePicker`)).toEqual([]));
+      await become('active');
+      expect(screen.getByDisplayValue('The ferry left')).toBeOnTheScreen();
+      expect(readdirSync(`${sandbox.root}/documents/library/photos`)).toHaveLength(1);
+      expect(bytesIn(sandbox.root).includes(Buffer.from('ffd8ffdb', 'hex'))).toBe(false);
+    },
+  );
+
+  test('turning device unlock off erases its key, and turning it on needs the password', async () => {
+    const { items } = jest.requireMock('expo-secure-store');
+    await onPhone(({ lock }) => lock.createPassword(PASSWORD, { deviceUnlock: true }));
+    await launch('/settings');
+    await tap('Face or device passcode', 'switch');
+    await screen.findByRole('switch', { name: 'Face or device passcode', checked: false });
+    expect(items.size).toBe(0);
+    await tap('Face or device passcode', 'switch');
+    await type('Password', PASSWORD);
+    await tap('Continue');
+    await screen.findByRole('switch', { name: 'Face or device passcode', checked: true });
+    expect(items.size).toBe(1);
+  });
+});
+
+test('a backup goes to the share sheet, and comes back from the document picker', async () => {
+  await withPage();
+  jest.mocked(shareAsync).mockClear();
+  await launch('/settings');
+  await tap('Export library');
+  if (Platform.OS === 'android') await tap('Share');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const [uri] = jest.mocked(shareAsync).mock.lastCall;
+  jest
+    .mocked(getDocumentAsync)
+    .mockResolvedValueOnce({ canceled: false, assets: [{ uri, name: 'backup.json' } as any] });
+  await tap('Import library');
+  await tap('Merge');
+  expect(await screen.findByText('Already here, so skipped: 3')).toBeOnTheScreen();
 });

@@ -34,6 +34,7 @@ const files = fc
   .tuple(fc.dictionary(text, values, { minKeys: 1 }), fc.constantFrom('', ' ', '\t\r\n'))
   .map(([object, indent]) => JSON.stringify(object, null, indent));
 const chunks = fc.integer({ min: 4, max: 40 });
+const REFUSED = expect.any(String);
 const SEEDED = { seed: 11, numRuns: 400 };
 
 test('reads what JSON.parse reads, wherever the chunks end', () =>
@@ -56,7 +57,7 @@ test('refuses exactly what JSON.parse refuses, after any one character is change
         characters[1 + (at % (characters.length - 1))] = put;
         const parsed = await Promise.resolve(characters.join(''))
           .then(JSON.parse)
-          .catch(() => expect.any(String));
+          .catch(() => REFUSED);
         expect(await read(characters.join(''), chunk)).toEqual(parsed);
       },
     ),

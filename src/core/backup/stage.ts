@@ -92,7 +92,7 @@ export function createStage({ db, ports, heldPages }: Context, { files }: Photos
 
   async function nextPath(): Promise<string> {
     if (freePaths.length === 0) {
-      const { paths, release } = await files.reserve(PATHS_AT_ONCE);
+      const { paths, release } = await files.reserve(Math.min(PATHS_AT_ONCE, photos.size + 1));
       freePaths.push(...paths);
       releases.push(release);
     }

@@ -1,0 +1,143 @@
+import { traceOf, writeMarkedPage } from '../support/traces';
+import {
+  body,
+  button,
+  expect,
+  seed,
+  setHidden,
+  shown,
+  SIZES,
+  storedFiles,
+  tap,
+  test,
+} from './support/app';
+
+const PASSWORD = 'blue ferry';
+const field = (page, label: string) => page.getByLabel(label, { exact: true });
+
+async function enter(page, label: string, text: string) {
+  await field(page, label).fill(text);
+  await field(page, label).press('Enter');
+}
+
+async function chooseNew(page, password: string) {
+  await field(page, 'New password').fill(password);
+  await enter(page, 'Repeat it', password);
+}
+
+const lockedPage = (context) =>
+  seed(context, async (library) => {
+    const book = await library.addBook();
+    const id = await library.addPage(book.bookmarkId, { title: 'Letter', text: 'Dear harbor' });
+    await library.addPage(book.bookmarkId, { title: 'Other', text: 'Plain' });
+    const { value: code } = (await library.lock.createPassword(PASSWORD)) as any;
+    await library.lock.lockPages([id]);
+    return { ...book, id, code };
+  });
+
+test('acceptance 7: locking asks for a password, the page needs it after backgrounding, and no trace is stored', async ({
+  page,
+  context,
+}) => {
+  const { id, photo, bookId } = await seed(context, async (library) => {
+    const book = await library.addBook();
+    return { ...book, ...(await writeMarkedPage(library, book.bookmarkId)) };
+  });
+  await page.setViewportSize(SIZES.landscape);
+  await page.goto(`/book/${bookId}`);
+  await expect(page.getByTestId('page').locator('img')).toBeVisible();
+  await page.goto(`/page/${id}`);
+  await body(page).getByText('quince').click();
+  await page.keyboard.type(' typed here');
+  const traces = async () => {
+    const files = await storedFiles(context);
+    const thumbnails = Object.keys(files).filter((path) => path.includes('thumbnails/'));
+    return [
+      ...traceOf(Buffer.concat(Object.values(files)), { photo: photo.photo, typed: 'typed here' }),
+      ...thumbnails.map(() => 'thumbnail'),
+    ];
+  };
+  await expect
+    .poll(traces)
+    .toEqual(['phrase', 'oldVersion', 'rare', 'token', 'photo', 'typed', 'thumbnail']);
+
+  await tap(page, 'Page menu', 'Lock');
+  await chooseNew(page, 'abc');
+  await expect(page.getByRole('alert')).toHaveText('Use 4 to 32 characters.');
+  await chooseNew(page, PASSWORD);
+  await expect(page.getByTestId('recoveryCode')).toHaveText(/^(\w{4}-){5}\w{4}$/);
+  await tap(page, 'I have written it down');
+  await expect.poll(traces).toEqual([]);
+
+  await tap(page, 'Photo');
+  await setHidden(page, true);
+  await expect(page.locator('img')).toHaveCount(0);
+  expect(await page.content()).not.toContain('quince');
+  await setHidden(page, false);
+  await tap(page, 'Unlock');
+  await enter(page, 'Password', 'wrong one');
+  await expect(page.getByRole('alert')).toHaveText('That password is wrong.');
+  await enter(page, 'Password', PASSWORD);
+  await expect(body(page)).toContainText('typed here');
+  await expect(body(page).locator('.photo img')).toHaveJSProperty('naturalWidth', 900);
+});
+
+test('a line added just before backgrounding is kept, and the page stays locked', async ({
+  page,
+  context,
+}) => {
+  const { id } = await lockedPage(context);
+  await page.goto(`/page/${id}`);
+  await enter(page, 'Password', PASSWORD);
+  await body(page).click();
+  await page.keyboard.type('\nOne more line');
+  await setHidden(page, true);
+  await setHidden(page, false);
+  await tap(page, 'Unlock', 'Close', 'Back');
+  await expect(button(page, /^Letter, Locked,/)).toBeVisible();
+  await page.goto(`/page/${id}`);
+  await enter(page, 'Password', PASSWORD);
+  await expect(body(page)).toContainText('One more line');
+});
+
+test('five wrong passwords mean a countdown that outlives a reload, and the recovery code resets', async ({
+  page,
+  context,
+}) => {
+  const { id, code } = await lockedPage(context);
+  await page.goto(`/page/${id}`);
+  for (let tries = 1; tries <= 5; tries++) {
+    await field(page, 'Password').fill(`guess ${tries}`);
+    await tap(page, 'Unlock');
+    await expect(page.getByRole('alert')).toContainText(tries < 5 ? 'is wrong' : 'Try again in');
+  }
+  await page.reload();
+  await expect(page.getByRole('alert')).toContainText(/Try again in \d+ s/);
+  await expect(button(page, 'Unlock')).toBeDisabled();
+  await tap(page, 'Reset with recovery code');
+  await field(page, 'Recovery code').fill(code);
+  await chooseNew(page, 'a new one');
+  await expect(body(page)).toHaveText('Dear harbor');
+});
+
+test('a selection is locked, deleting forever needs an unlock, and the password is changed and removed', async ({
+  page,
+  context,
+}) => {
+  const { bookId } = await lockedPage(context);
+  await page.goto(`/book/${bookId}`);
+  await tap(page, 'Book menu', 'Select pages', 'Select all', 'More for 2 selected', 'Lock');
+  await expect(shown(page, 'Locked')).toHaveCount(2);
+  await tap(page, 'More for Other', 'Delete', 'Back', 'Trash', 'Empty trash', 'Delete forever');
+  await enter(page, 'Password', PASSWORD);
+  await expect(shown(page, 'The trash is empty')).toBeVisible();
+
+  await tap(page, 'Back', 'Settings', 'Change password');
+  await field(page, 'Current password').fill(PASSWORD);
+  await chooseNew(page, 'second');
+  await tap(page, 'Remove password');
+  await enter(page, 'Current password', 'second');
+  await expect(button(page, 'Create a password')).toBeVisible();
+  await tap(page, 'Back', /^Travel,/);
+  await expect(button(page, /^Letter, Dear harbor/)).toBeVisible();
+});
