@@ -1,7 +1,7 @@
 // The webview bundle of the iOS export, opened from a file as a phone opens it, behind a stand-in
 // for the native side of the bridge.
-import { globSync } from 'node:fs';
-import { resolve } from 'node:path';
+import { cpSync, globSync, readFileSync } from 'node:fs';
+import { basename } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { PALETTES } from '@/design/theme';
 import { LABELS } from '@/editor/bridge';
@@ -63,7 +63,13 @@ test("the phones' editor loads, edits and takes photos over the bridge, and surv
   );
   const inject = (script: string) => page.evaluate(`window._domRefProxy.${script}`);
 
-  await page.goto(pathToFileURL(resolve(globSync('dist/ios/www.bundle/*.html')[0])).href);
+  // A native build puts the bundle's assets beside it, where an export lists them apart.
+  const folder = test.info().outputPath('www.bundle');
+  cpSync('dist/ios/www.bundle', folder, { recursive: true });
+  const { assets } = JSON.parse(readFileSync('dist/ios/metadata.json', 'utf8')).fileMetadata.ios;
+  for (const { path, ext } of assets.filter(({ ext }) => ext === 'woff2'))
+    cpSync(`dist/ios/${path}`, `${folder}/${basename(path)}.${ext}`);
+  await page.goto(pathToFileURL(globSync(`${folder}/*.html`)[0]).href);
   await expect(title(page)).toHaveValue('Harbor');
   await expect(body(page)).toHaveCSS('font-size', '34px');
   await expect

@@ -49,7 +49,9 @@ export async function snapshot({ ports }: Library) {
     versions: await rows(
       'select pageId, title, entryDate, updatedAt, keptAt, photoIds, keyId, data from versions order by pageId, origin',
     ),
-    keys: await rows('select state from keys order by id'),
+    keys: (await rows('select state from keys order by id')).map(({ state }) =>
+      JSON.parse(state as string),
+    ),
     photos,
   };
 }

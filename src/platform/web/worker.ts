@@ -54,10 +54,15 @@ async function run({ sql, params }: Request): Promise<Record<string, SqlValue>[]
   return rows;
 }
 
+/** A write that stops short means no room, as it does to SQLite on other systems. */
+function explain(error: unknown): string {
+  return `${String(error)} ${cause.includes('write() failure') ? 'disk is full' : cause}`;
+}
+
 self.addEventListener('message', ({ data }: MessageEvent<Request>) => {
   const answer = (response: Response) => self.postMessage(response);
   run(data).then(
     (rows) => answer({ id: data.id, rows }),
-    (error: unknown) => answer({ id: data.id, error: `${String(error)} ${cause}` }),
+    (error: unknown) => answer({ id: data.id, error: explain(error) }),
   );
 });

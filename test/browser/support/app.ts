@@ -13,6 +13,12 @@ export const SIZES = {
 
 /** Every test fails on an uncaught error, and on a request to anywhere but the app's own address. */
 export const test = base.extend<{ watched: void }>({
+  // A profile on disk, as a writer has. A private window keeps its files in memory, and slowly.
+  async context({ playwright }, use) {
+    const context = await playwright.chromium.launchPersistentContext('');
+    await use(context);
+    await context.close();
+  },
   watched: [
     async ({ context, baseURL }, use) => {
       const faults: string[] = [];
