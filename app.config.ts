@@ -9,7 +9,15 @@ const config: ExpoConfig = {
   scheme: 'bookstylejournal',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    // With `usesIcloudStorage`, the document picker's plugin would replace these.
+    entitlements: {
+      'com.apple.developer.icloud-services': ['CloudKit'],
+      'com.apple.developer.icloud-container-identifiers': [`iCloud.${APP_ID}`],
+    },
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#F1ECE1' },

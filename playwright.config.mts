@@ -1,7 +1,10 @@
+import { join } from 'node:path';
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './scripts/tools.mts';
+import { findChromium, root } from './scripts/tools.mts';
 
 const port = process.env.TEST_PORT ?? '4748';
+// The server and the tests both read this. Playwright empties the folder before each run.
+process.env.SANDBOX_FOLDER = join(root, 'test-results', 'sandbox-cloud');
 
 export default defineConfig({
   testDir: 'test/browser',

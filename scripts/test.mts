@@ -1,4 +1,5 @@
 import { buildCommandLine, buildWeb, exportPhone } from './builds.mts';
+import { checkExports } from './checkExports.mts';
 import { findChromium, run } from './tools.mts';
 
 if (!findChromium()) installChromium();
@@ -10,6 +11,8 @@ run('jest');
 await buildWeb();
 // The browser tests drive the editor of this export too.
 await exportPhone('ios');
+await exportPhone('android');
+checkExports();
 run('playwright', 'test');
 
 function installChromium() {

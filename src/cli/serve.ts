@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import sirv from 'sirv';
 import { Failure } from './failure';
+import { sandbox, sandboxFolder } from './sandbox';
 
 /** Fixed, since a browser keeps the library under the address, port included. */
 const DEFAULT_PORT = 4747;
@@ -29,7 +30,10 @@ export async function serve(folder: string): Promise<void> {
       response.setHeader('Cache-Control', 'no-cache');
     },
   });
-  const server = createServer(app).listen(port, '127.0.0.1');
+  const cloud = sandbox(sandboxFolder());
+  const server = createServer((request, response) =>
+    cloud(request, response, () => app(request, response)),
+  ).listen(port, '127.0.0.1');
   await once(server, 'listening').catch((error: NodeJS.ErrnoException) => {
     if (error.code !== 'EADDRINUSE') throw error;
     throw new Failure(

@@ -86,7 +86,7 @@ export function createJournal(context: Context) {
     pages: createPages(db),
     texts: (pageIds: string[]) => readTexts(context, pageIds),
     visit: (pageId: string) => openVisit(context, photos, pageId),
-    photos: pick(photos, ['read', 'thumbnail', 'ofPage']),
+    photos: pick(photos, ['read', 'thumbnail', 'ofPage', 'isPresent']),
     trash,
     search: createSearch(context, indexer),
     lock: createLock(context, photos, indexer),

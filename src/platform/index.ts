@@ -1,5 +1,6 @@
 import type { Ports } from '@/core/ports';
 import { clock } from './clock';
+import { openCloud } from './cloud';
 import { codec } from './codec';
 import { crypto } from './crypto';
 import { cache, files } from './files';
@@ -10,5 +11,6 @@ import { vault } from './vault';
 /** The ports of a phone, or through each adapter's `.web` twin, of a browser. */
 export async function openPorts(onWaiting: () => void): Promise<Ports> {
   const sql = await openSql(onWaiting);
-  return { sql, files, cache, images, crypto, codec, clock, vault, report: console.error };
+  const cloud = openCloud();
+  return { sql, files, cache, images, crypto, codec, clock, vault, cloud, report: console.error };
 }

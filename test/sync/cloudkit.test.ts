@@ -40,7 +40,7 @@ describe.each(['the request', 'one record'])('an error for %s', (scope) => {
       expect(a.link.requests).toEqual([]);
       await (minutes ? a.advance(MINUTE / 4) : (a.remote.accountChanged(), a.idle()));
       await b.sync.wake();
-      expect([await b.texts(page), (await a.status()).problem]).toEqual([['figs'], null]);
+      expect([await b.rivals(page), (await a.status()).problem]).toEqual([['figs'], null]);
     },
   );
 });
@@ -80,7 +80,7 @@ test('a full iCloud still gives pages and photos', async () => {
   a.remote.intercept = (call) => (call === 'save' ? failure('quotaExceeded') : undefined);
   await a.sync.wake();
   expect([
-    await a.texts(page),
+    await a.rivals(page),
     (await a.photos.read(photo)).ok,
     (await a.status()).problem,
   ]).toEqual([['figs'], true, 'quota']);
@@ -100,7 +100,7 @@ test('a save over an unseen record merges with it, and one over a missing record
   beforeSave(() => b.sync.wake());
   await a.sync.wake();
   await b.sync.wake();
-  expect([await b.texts(page), (await a.pages.page(page).read())!.pinned]).toEqual([
+  expect([await b.rivals(page), (await a.pages.page(page).read())!.pinned]).toEqual([
     ['figs'],
     true,
   ]);
@@ -111,7 +111,7 @@ test('a save over an unseen record merges with it, and one over a missing record
   );
   await a.sync.wake();
   await b.sync.wake();
-  expect(await b.texts(page)).toEqual(['rice']);
+  expect(await b.rivals(page)).toEqual(['rice']);
 });
 
 test('a request that is too large is halved', async () => {
@@ -145,7 +145,7 @@ test('an expired token pulls all again, deletes nothing and sends what the cloud
   await syncAll(a);
   const c = await openDevice(service);
   await c.turnOn();
-  expect([await a.texts(page), await c.texts(page)]).toEqual([['tea'], ['tea']]);
+  expect([await a.rivals(page), await c.rivals(page)]).toEqual([['tea'], ['tea']]);
 });
 
 test.each([false, true])(

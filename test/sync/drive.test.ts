@@ -48,7 +48,7 @@ test.each([
     expect(a.link.requests).toEqual([]);
     await (minutes ? a.advance(MINUTE / 4) : a.sync.now());
     await b.sync.wake();
-    expect([await b.texts(page), (await a.status()).problem]).toEqual([['figs'], null]);
+    expect([await b.rivals(page), (await a.status()).problem]).toEqual([['figs'], null]);
   },
 );
 
@@ -64,7 +64,7 @@ test('an expired token is renewed unseen, but never into another account', async
   await a.writePage(page, { text: 'figs' });
   expire();
   await syncAll(a, b);
-  expect(await b.texts(page)).toEqual(['figs']);
+  expect(await b.rivals(page)).toEqual(['figs']);
 
   await a.writePage(page, { text: 'rice' });
   expire(() => (a.link.account = 'stranger'));
@@ -87,7 +87,7 @@ test('a file that has gone is no error to fetch or to remove, and one cut short 
   expect((await b.status()).problem).toBe('offline');
   b.remote.intercept = () => undefined;
   await b.sync.wake();
-  expect(await b.texts(page)).toEqual(['figs']);
+  expect(await b.rivals(page)).toEqual(['figs']);
 });
 
 test('a first listing that lags is made good ten minutes later', async () => {
@@ -97,10 +97,10 @@ test('a first listing that lags is made good ten minutes later', async () => {
     url.searchParams.has('orderBy') ? { status: 200, body: '{"files":[]}' } : undefined;
   await c.turnOn();
   c.remote.intercept = () => undefined;
-  expect(await c.texts(page)).toEqual([]);
+  expect(await c.rivals(page)).toEqual([]);
   c.life.now += 10 * MINUTE;
   await c.sync.wake();
-  expect(await c.texts(page)).toEqual(['tea']);
+  expect(await c.rivals(page)).toEqual(['tea']);
 });
 
 test('an edit costs two requests and an idle sync one, and years of edits leave few files', async () => {

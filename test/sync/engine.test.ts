@@ -51,13 +51,13 @@ describe.each(Object.entries(SERVICES))('%s', (_name, open) => {
       await a.writePage(page, { text: 'tea figs' });
       await syncAll(a, b);
       const texts = fast ? ['tea rice', 'tea figs'] : ['tea figs', 'tea rice'];
-      expect([await a.texts(page), await b.texts(page)]).toEqual([texts, texts]);
+      expect([await a.rivals(page), await b.rivals(page)]).toEqual([texts, texts]);
 
       // The slow clock's choice still wins, and the same choice made twice is no new conflict.
       const seen = value(await a.conflicts.of(page).read()).map(({ version }) => version);
       for (const device of [a, b]) value(await device.conflicts.resolve(page, seen, [seen[1]]));
       await syncAll(a, b);
-      expect([await a.texts(page), await b.texts(page)]).toEqual([[texts[1]], [texts[1]]]);
+      expect([await a.rivals(page), await b.rivals(page)]).toEqual([[texts[1]], [texts[1]]]);
       expect(JSON.stringify(await a.query('select data from versions'))).toContain(texts[0]);
     },
   );
@@ -99,7 +99,7 @@ describe.each(Object.entries(SERVICES))('%s', (_name, open) => {
     await syncAll(a, b);
     for (const device of [a, b]) {
       expect([
-        await device.texts(page),
+        await device.rivals(page),
         await device.titles(bookmarkId),
         await device.titles(other),
       ]).toEqual([['figs'], ['List'], ['Moved']]);
@@ -116,7 +116,7 @@ describe.each(Object.entries(SERVICES))('%s', (_name, open) => {
     expect([inCloud('figs'), inCloud('harbour')]).toEqual([false, false]);
     value(await a.trash.restore([page]));
     await syncAll(a, b);
-    expect([await b.texts(page), await photoOf(b, photo)]).toEqual([['figs'], 'harbour']);
+    expect([await b.rivals(page), await photoOf(b, photo)]).toEqual([['figs'], 'harbour']);
   });
 
   test('a page moved out of a bookmark outlives it', async () => {
@@ -139,7 +139,7 @@ describe.each(Object.entries(SERVICES))('%s', (_name, open) => {
     restored.life.now += 5000;
     await restored.writePage(page, { text: 'rice' });
     await syncAll(restored, b);
-    expect([await restored.texts(page), await b.texts(page)]).toEqual([
+    expect([await restored.rivals(page), await b.rivals(page)]).toEqual([
       ['rice', 'figs'],
       ['rice', 'figs'],
     ]);
@@ -159,7 +159,7 @@ describe.each(Object.entries(SERVICES))('%s', (_name, open) => {
     await a.turnOn();
     const c = await openDevice(service);
     await c.turnOn();
-    expect([await c.texts(page), await photoOf(c, photo)]).toEqual([['figs'], 'harbour']);
+    expect([await c.rivals(page), await photoOf(c, photo)]).toEqual([['figs'], 'harbour']);
   });
 
   test('another account gets nothing until the writer says so', async () => {
@@ -207,7 +207,7 @@ describe.each(Object.entries(SERVICES))('%s', (_name, open) => {
       await a.writePage(page, { text: 'rice' });
     };
     await syncAll(a, b);
-    expect(await b.texts(page)).toEqual(['rice']);
+    expect(await b.rivals(page)).toEqual(['rice']);
   });
 
   test('text comes before photos, and many photos wait for Wi-Fi or a word', async () => {
@@ -250,7 +250,7 @@ describe.each(Object.entries(SERVICES))('%s', (_name, open) => {
     const [photo] = await a.writePage(page, { text, photos: [picture('x'.repeat(6_000_000))] });
     await b.library.pin(page, true);
     await syncAll(a, b);
-    expect([(await b.texts(page))[0] === text, (await photoOf(b, photo)).length]).toEqual([
+    expect([(await b.rivals(page))[0] === text, (await photoOf(b, photo)).length]).toEqual([
       true,
       6_000_000,
     ]);
@@ -288,7 +288,7 @@ describe.each(Object.entries(SERVICES))('%s', (_name, open) => {
         .find((bytes) => bytes.includes('figs'))!
         .toString(),
     ).toContain('"mood":{"value":"calm"');
-    expect([await a.texts(page), (await a.status()).unreadable]).toEqual([['figs'], true]);
+    expect([await a.rivals(page), (await a.status()).unreadable]).toEqual([['figs'], true]);
     await a.trash.put([page]);
     await a.trash.empty();
     await syncAll(a, b);

@@ -24,6 +24,9 @@ export type Photos = ReturnType<typeof createPhotos>;
 /** Announced when a page's photo arrives or its file is replaced. */
 export const photosTopic = (pageId: string) => `photos:${pageId}`;
 
+/** Announced when sync has fetched a photo. */
+export const arrivalTopic = (id: string) => `photo:${id}`;
+
 export function createPhotos(context: Context) {
   const { db, write, ports, keyring, chores } = context;
   const files = createPhotoFiles(context);
@@ -130,7 +133,13 @@ export function createPhotos(context: Context) {
     };
   }
 
-  return { read, thumbnail, ofPage, add, copy, files, sweep };
+  /** Whether a photo's file is on this device yet. */
+  function isPresent(id: string): LiveQuery<boolean> {
+    const key = arrivalTopic(id);
+    return { key, topics: [key], read: async () => !!(await find(id))?.localPath };
+  }
+
+  return { read, thumbnail, ofPage, isPresent, add, copy, files, sweep };
 }
 
 function findPage(db: Db, id: string) {

@@ -4,7 +4,7 @@ import { isFault, type CloudError } from '../cloud';
 import { seal } from '../crypto/seal';
 import { BATCH, listOf, type Db } from '../db/connect';
 import { upsert } from '../db/upsert';
-import { photosTopic } from '../photos/photos';
+import { arrivalTopic, photosTopic } from '../photos/photos';
 import type { Bytes } from '../ports';
 import { loadRecords } from '../write/change';
 import { sealingKey } from '../write/sealing';
@@ -125,7 +125,7 @@ async function download(run: Run, photo: CloudPhoto): Promise<void> {
       if (oldPath) await photoFiles.abandon(write, [oldPath]);
       await upsert(db, 'photos', ['id'], [{ ...label, localPath: paths[0]!, loose: 1 }]);
       await photoFiles.adopt(write, paths);
-      write.touch(photosTopic(label.pageId), photosTopic(label.id));
+      write.touch(photosTopic(label.pageId), arrivalTopic(label.id));
     });
   } finally {
     release();

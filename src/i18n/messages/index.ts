@@ -4,5 +4,6 @@ import { library } from './library';
 import { lock } from './lock';
 import { page } from './page';
 import { search } from './search';
+import { sync } from './sync';
 
-export const MESSAGES = { ...backup, ...common, ...library, ...lock, ...page, ...search };
+export const MESSAGES = { ...backup, ...common, ...library, ...lock, ...page, ...search, ...sync };

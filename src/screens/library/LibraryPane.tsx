@@ -9,6 +9,7 @@ import { useWords } from '@/i18n';
 import { BackupReminder } from '../backup/BackupSection';
 import { useJournal, useLive } from '../shared/app';
 import { useShelfActions } from '../shared/useShelfActions';
+import { SyncNotice } from '../sync/SyncNotice';
 import { Shelf } from './Shelf';
 
 const TOOLS = [
@@ -40,6 +41,7 @@ export function LibraryPane({ tree = false }: { tree?: boolean }) {
         ))}
       </TopBar>
       <ScreenTitle>{t('library')}</ScreenTitle>
+      <SyncNotice />
       <BackupReminder />
       {books?.length === 0 ? (
         <EmptyState

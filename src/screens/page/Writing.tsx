@@ -13,6 +13,7 @@ import type { Command, EditorHandle, Limit, PhotoChoice, ToolState } from '@/edi
 import { useWords } from '@/i18n';
 import { useJournal, useLive } from '../shared/app';
 import { useDialogs } from '../shared/dialogs';
+import { ConflictBanner } from '../sync/Conflict';
 import { DateSheet } from './DateSheet';
 import type { Draft } from './draft';
 import { LazyEditor } from './LazyEditor';
@@ -92,6 +93,7 @@ export function Writing({ page, draft, find }: { page: Page; draft: Draft; find?
         {isEditable && <UndoButtons tools={tools} onCommand={onCommand} />}
       </PageBar>
       {head?.readOnly && <Banner body={t('readOnly')} />}
+      {page.conflicted && <ConflictBanner pageId={page.id} />}
       {damaged ? (
         <EmptyState icon="fileText" title={t('errorTitle')} body={t('damaged')} />
       ) : (

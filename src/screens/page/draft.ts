@@ -32,6 +32,8 @@ export function createDraft(visit: Visit, onOutcome: (error: unknown) => void) {
       const loaded = await visit.load();
       if (!loaded.ok) return loaded;
       if (!autosave.isUnsaved()) [page, blocks] = [loaded.value, undefined];
+      // A text that this draft once held may be chosen again after a conflict, and must then load.
+      ownVersions.clear();
       ownVersions.add(page!.version);
     }
     appendAwaited();

@@ -8,6 +8,7 @@ import { useWords } from '@/i18n';
 import { BackupSection } from '../backup/BackupSection';
 import { LockSection } from '../lock/LockSection';
 import { BackButton } from '../shared/navigation';
+import { SyncSection } from '../sync/SyncSection';
 import { GeneralSection } from './GeneralSection';
 
 export function SettingsScreen() {
@@ -22,6 +23,7 @@ export function SettingsScreen() {
         contentContainerStyle={[styles.content, { paddingHorizontal: margin, paddingBottom }]}
       >
         <LockSection />
+        <SyncSection />
         <BackupSection />
         <GeneralSection />
         <Text variant="caption" tone="muted" style={styles.note}>

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useColors } from '@/design/theme';
-import { useApp } from './app';
+import { useApp, useLive } from './app';
 
 /** Waiting this long spares the photos of rows that a fast scroll only passes. */
 const PASSING_MS = 30;
@@ -11,13 +11,17 @@ const PASSING_MS = 30;
 export function usePhotoUri(id: string, size: 'thumbnail' | 'whole'): string | undefined {
   const { journal, device } = useApp();
   const [shown, setShown] = useState<{ id: string; uri: string }>();
+  // Only a photo that sync has yet to fetch is watched, so a list costs no query a row.
+  const [absent, setAbsent] = useState<string>();
+  const hasArrived = !!useLive(absent === id ? journal.photos.isPresent(id) : null);
   useEffect(() => {
     let release: (() => void) | null = () => {};
     async function load() {
       const jpeg = await (size === 'whole'
         ? journal.photos.read(id)
         : journal.photos.thumbnail(id));
-      if (!jpeg.ok || !release) return;
+      if (!release) return;
+      if (!jpeg.ok) return setAbsent(id);
       const image = device.showJpeg(jpeg.value.bytes);
       release = image.release;
       setShown({ id, uri: image.uri });
@@ -29,7 +33,7 @@ export function usePhotoUri(id: string, size: 'thumbnail' | 'whole'): string | u
       release = null;
       setShown(undefined);
     };
-  }, [id, size, journal, device]);
+  }, [id, size, journal, device, hasArrived]);
   return shown?.id === id ? shown.uri : undefined;
 }
 

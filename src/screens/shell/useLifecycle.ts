@@ -18,6 +18,7 @@ export function useLifecycle(): void {
     const picked = await device.photoPicker.recover().catch(console.error);
     if (picked) await act(() => recoverPhotos(drafts, picked));
     warmEditor();
+    void journal.sync?.wake();
     await journal.tidy();
   });
 
@@ -28,7 +29,11 @@ export function useLifecycle(): void {
       return drafts.hasUnsaved();
     });
     const states = AppState.addEventListener('change', (state) => {
-      void drafts.flush();
+      const { sync } = journal;
+      drafts
+        .flush()
+        .then(state === 'active' ? sync?.wake : sync?.flush)
+        .catch(console.error);
       if (state === 'active') journal.tidy().catch(console.error);
     });
     return () => {

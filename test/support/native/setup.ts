@@ -15,9 +15,13 @@ jest.mock('expo', () => {
     get: (_, name) =>
       name === 'requireOptionalNativeModule'
         ? (module) => (module === 'WhiteGround' ? whiteGround : expo[name](module))
-        : expo[name],
+        : name === 'requireNativeModule'
+          ? (module) => require('./cloud').modules[module] ?? expo[name](module)
+          : expo[name],
   });
 });
+jest.mock('expo/fetch', () => ({ fetch: require('./cloud').fetch }));
+jest.mock('expo-network', () => require('./cloud').network);
 jest.mock('expo-sqlite', () => ({
   async openDatabaseAsync(name, _options, folder) {
     const sql = require('@/platform/node/sql').openSql(

@@ -4,6 +4,7 @@ import type { Files } from '@/core/ports';
 import { clock } from '@/platform/clock';
 import { codec } from '@/platform/node';
 import { openSql } from '@/platform/node/sql';
+import { sourceOf } from '../../support/backups';
 import { builders, START, value } from '../../support/journal';
 import { createLink, seeded } from './link';
 import type { Service } from './services';
@@ -22,6 +23,7 @@ function memoryFiles(check: () => void) {
       [...held.keys()]
         .filter((name) => name.startsWith(`${folder}/`))
         .map((name) => name.slice(folder.length + 1)),
+    open: async (path) => (check(), held.has(path) ? sourceOf(held.get(path)!) : null),
     freeSpace: async () => 2 ** 40,
   } as Files;
   return { held, files };
@@ -146,7 +148,7 @@ export async function openDevice<S extends Service>(
     },
 
     /** The texts of a page, the shown one first. */
-    texts: async (id: string) =>
+    rivals: async (id: string) =>
       value(await device.conflicts.of(id).read()).map(({ text }) => text),
   };
   if (unlimited) await device.setPlan('unlimited');
