@@ -31,6 +31,7 @@ const config: ExpoConfig = {
   web: { output: 'single' },
   plugins: [
     ['expo-router', { asyncRoutes: false }],
+    'expo-iap',
     ['expo-localization', { supportedLocales: ['en', 'ko', 'ja', 'zh-Hant'] }],
     [
       'expo-splash-screen',

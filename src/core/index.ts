@@ -12,6 +12,7 @@ import { discardBlankPages, openVisit } from './library/visit';
 import { createLock } from './lock/lock';
 import { createPhotos } from './photos/photos';
 import { planAllows } from './plan/limits';
+import { createPlan } from './plan/plan';
 import type { Ports } from './ports';
 import { createIndexer } from './search/indexer';
 import { createSearch } from './search/search';
@@ -35,6 +36,8 @@ export type { Draft, Loaded, SaveRefusal, Visit } from './library/visit';
 export { isLongerThan, LIMITS } from './limits';
 export { isPasswordLength, PASSWORD_LENGTH } from './lock/passwords';
 export type { Photo } from './photos/photos';
+export { FREE_LIMITS, type LimitReason } from './plan/limits';
+export type { PlanOutcome, PlanStatus } from './plan/plan';
 export type { Kind, PageSort } from './record/record';
 export { isDiskFull, ok, refuse, type Job, type Refusal, type Result } from './result';
 export type { Hit, SearchRequest } from './search/search';
@@ -77,6 +80,7 @@ export function createJournal(context: Context) {
   const openedAt = ports.clock.now();
   const photos = createPhotos(context);
   const indexer = createIndexer(context);
+  const plan = createPlan(context);
   const trash = createTrash(context, planAllows, photos.sweep);
   const sync = ports.cloud && createSync(context, ports.cloud, photos.files);
 
@@ -92,6 +96,7 @@ export function createJournal(context: Context) {
     lock: createLock(context, photos, indexer),
     backup: createBackup(context, photos, indexer),
     settings: createSettings(context),
+    plan,
     sync,
     conflicts: createConflicts(context),
 
@@ -106,6 +111,7 @@ export function createJournal(context: Context) {
     },
 
     async close(): Promise<void> {
+      plan.close();
       await sync?.close();
       await chores.stop();
       // An empty transaction waits its turn behind those under way.

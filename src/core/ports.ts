@@ -1,4 +1,7 @@
 import type { Cloud } from './cloud';
+import type { Store } from './plan/store';
+
+export * from './plan/store';
 
 /** Everything the core needs from the machine it runs on. `src/platform` has the adapters. */
 export interface Ports {
@@ -15,6 +18,8 @@ export interface Ports {
   vault?: Vault;
   /** Absent where nothing syncs, as on the command line. */
   cloud?: Cloud;
+  /** Absent where nothing is sold. */
+  store?: Store;
   /** Receives a failure of background work, which has no caller to throw to. */
   report(error: unknown): void;
 }

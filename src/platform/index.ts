@@ -6,11 +6,24 @@ import { crypto } from './crypto';
 import { cache, files } from './files';
 import { images } from './images';
 import { openSql } from './sql';
+import { openStore } from './store';
 import { vault } from './vault';
 
 /** The ports of a phone, or through each adapter's `.web` twin, of a browser. */
 export async function openPorts(onWaiting: () => void): Promise<Ports> {
   const sql = await openSql(onWaiting);
   const cloud = openCloud();
-  return { sql, files, cache, images, crypto, codec, clock, vault, cloud, report: console.error };
+  return {
+    sql,
+    files,
+    cache,
+    images,
+    crypto,
+    codec,
+    clock,
+    vault,
+    cloud,
+    store: openStore(),
+    report: console.error,
+  };
 }

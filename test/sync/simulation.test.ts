@@ -6,7 +6,10 @@ import { simulate } from './support/simulation';
 const [first, last = first] = (process.env.SEEDS ?? '1-12').split('-').map(Number);
 
 describe.each(Object.entries(SERVICES))('three devices on %s', (_name, open) => {
-  test.each(range(first, last + 1))('agree, lose nothing and show nothing locked: seed %i', async (seed) => {
-    await expect(simulate(open, seed)).resolves.toBeUndefined();
-  });
+  test.each(range(first, last + 1))(
+    'agree, lose nothing and show nothing locked: seed %i',
+    async (seed) => {
+      await expect(simulate(open, seed)).resolves.toBeUndefined();
+    },
+  );
 });

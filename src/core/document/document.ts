@@ -85,12 +85,10 @@ export function digest(bodyJson: string): Digest {
 
 /** A document of one paragraph a line. */
 export function documentOf(text: string): string {
-  const content = text
-    .split(/\r\n?|\n/)
-    .map((line) => ({
-      type: 'paragraph',
-      ...(line && { content: [{ type: 'text', text: line }] }),
-    }));
+  const content = text.split(/\r\n?|\n/).map((line) => ({
+    type: 'paragraph',
+    ...(line && { content: [{ type: 'text', text: line }] }),
+  }));
   return JSON.stringify({ type: 'doc', content });
 }
 

@@ -1,5 +1,6 @@
 import type { Db } from '../db/connect';
 import { localValue } from '../db/local';
+import { PRODUCT_ID } from './store';
 
 export interface Entitlement {
   plan: 'free' | 'unlimited';
@@ -12,7 +13,7 @@ export const FREE_LIMITS = { book: 3, bookmark: 3 } as const;
 
 export const entitlement = localValue<Entitlement>('entitlement', {
   plan: 'free',
-  productId: 'unlimited_lifetime',
+  productId: PRODUCT_ID,
   purchasedAt: null,
   verifiedAt: null,
 });

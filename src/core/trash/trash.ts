@@ -56,14 +56,18 @@ export function createTrash(context: Context, allows: Allows, sweepPhotos: () =>
     });
   }
 
+  async function pagesIn(on: Db, ids: string[]): Promise<Member[]> {
+    const roots = await withStatus(on, ids, 'trashed');
+    const inside = await descendants(on, roots, 'trashed', wentWithParent);
+    return [...roots, ...inside].filter(({ kind }) => kind === 'page');
+  }
+
   /** The way past a plan's limit: only the pages come back, into a bookmark that exists. */
   function restoreInto(ids: string[], bookmarkId: string): Promise<Result<number, 'missing'>> {
     return write(async (write) => {
       const [target] = await withStatus(write.db, [bookmarkId], 'live');
       if (target?.kind !== 'bookmark') return refuse('missing');
-      const roots = await withStatus(write.db, ids, 'trashed');
-      const inside = await descendants(write.db, roots, 'trashed', wentWithParent);
-      const pages = [...roots, ...inside].filter(({ kind }) => kind === 'page');
+      const pages = await pagesIn(write.db, ids);
       await appendPages(write, idsOf(pages), bookmarkId);
       return ok(pages.length);
     });
@@ -106,6 +110,8 @@ export function createTrash(context: Context, allows: Allows, sweepPhotos: () =>
     put: (ids: string[]) => write((write) => putInTrash(write, ids)),
     restore,
     restoreInto,
+    /** Whether `restoreInto` would have anything to bring back. */
+    holdsPages: async (ids: string[]) => (await pagesIn(db, ids)).length > 0,
     /** Takes all that is inside with it. If any of that is locked, it needs an unlock. */
     deleteForever: (ids: string[]) =>
       destroy(async (on) => {

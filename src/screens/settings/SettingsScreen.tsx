@@ -7,6 +7,7 @@ import { space } from '@/design/theme';
 import { useWords } from '@/i18n';
 import { BackupSection } from '../backup/BackupSection';
 import { LockSection } from '../lock/LockSection';
+import { PlanCard } from '../plan/PlanCard';
 import { BackButton } from '../shared/navigation';
 import { SyncSection } from '../sync/SyncSection';
 import { GeneralSection } from './GeneralSection';
@@ -22,6 +23,7 @@ export function SettingsScreen() {
       <ScrollView
         contentContainerStyle={[styles.content, { paddingHorizontal: margin, paddingBottom }]}
       >
+        <PlanCard />
         <LockSection />
         <SyncSection />
         <BackupSection />

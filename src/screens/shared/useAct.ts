@@ -1,6 +1,7 @@
 import { isDiskFull, type Refusal } from '@/core';
 import { useWords, type MessageKey } from '@/i18n';
 import { usePasswords } from '../lock/usePasswords';
+import { usePaywall } from '../plan/usePaywall';
 import { useDialogs } from './dialogs';
 
 const REFUSALS: Record<string, MessageKey> = {
@@ -11,6 +12,12 @@ const REFUSALS: Record<string, MessageKey> = {
 
 type Accepted<T> = Exclude<T, Refusal<string>>;
 
+/** The free way past a plan's limit, for an action that restores from the trash. */
+interface PagesOnly {
+  isPossible(): Promise<boolean>;
+  run(): Promise<void>;
+}
+
 const isRefusal = (value: unknown): value is Refusal<string> =>
   (value as Refusal<string> | undefined)?.ok === false;
 
@@ -19,13 +26,22 @@ export function useAct() {
   const { t } = useWords();
   const dialogs = useDialogs();
   const passwords = usePasswords();
+  const paywall = usePaywall();
 
-  return async function act<T>(work: () => Promise<T>): Promise<Accepted<T> | null> {
+  return async function act<T>(
+    work: () => Promise<T>,
+    pagesOnly?: PagesOnly,
+  ): Promise<Accepted<T> | null> {
     try {
       const result = await work();
       if (!isRefusal(result)) return result as Accepted<T>;
       if (result.reason === 'cancelled') return null;
       if (result.reason === 'locked') return (await passwords.unlock()) ? await act(work) : null;
+      if (result.reason === 'book-limit' || result.reason === 'bookmark-limit') {
+        const way = await paywall(result.reason, (await pagesOnly?.isPossible()) ?? false);
+        if (way === 'pages-only') await pagesOnly?.run();
+        return way === 'unlimited' ? await act(work) : null;
+      }
       dialogs.toast(t(REFUSALS[result.reason] ?? 'errorTitle'));
     } catch (error) {
       if (isDiskFull(error)) dialogs.toast(t('diskFull'));

@@ -6,6 +6,7 @@ import { BookmarkPicker } from './BookmarkPicker';
 import { useDialogs, type MenuItems } from './dialogs';
 import { titleOf } from './titles';
 import { useAct } from './useAct';
+import { useRestore } from './useRestore';
 
 /** The stretch of a list that an item can move in: among the pinned, or among the rest. */
 export function groupOf(index: number, pinned: number, total: number): [number, number] {
@@ -22,12 +23,13 @@ export function useItemActions() {
   const { t } = useWords();
   const dialogs = useDialogs();
   const act = useAct();
+  const restore = useRestore();
 
   async function remove(ids: string[]): Promise<boolean> {
     if ((await act(() => trash.put(ids))) === null) return false;
     dialogs.toast(t('movedToTrash'), {
       label: t('undo'),
-      run: () => act(() => trash.restore(ids)),
+      run: () => restore(ids),
     });
     return true;
   }

@@ -14,6 +14,7 @@ export function useLifecycle(): void {
   const { journal, device, drafts } = useApp();
 
   const afterLaunch = useEffectEvent(async () => {
+    journal.plan.verify().catch(console.error);
     // First, or tidying would discard the blank page that the photos were picked for.
     const picked = await device.photoPicker.recover().catch(console.error);
     if (picked) await act(() => recoverPhotos(drafts, picked));
@@ -34,7 +35,9 @@ export function useLifecycle(): void {
         .flush()
         .then(state === 'active' ? sync?.wake : sync?.flush)
         .catch(console.error);
-      if (state === 'active') journal.tidy().catch(console.error);
+      if (state !== 'active') return;
+      journal.plan.verify().catch(console.error);
+      journal.tidy().catch(console.error);
     });
     return () => {
       clearTimeout(timer);

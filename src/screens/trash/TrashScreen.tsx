@@ -15,6 +15,7 @@ import { Marked, PageSummary } from '../shared/PageSummary';
 import { Thumbnail } from '../shared/Picture';
 import { breadcrumb, titleOf } from '../shared/titles';
 import { useAct } from '../shared/useAct';
+import { useRestore } from '../shared/useRestore';
 
 export function TrashScreen() {
   const { trash } = useJournal();
@@ -65,7 +66,7 @@ function useDestroy() {
 function TrashRow({ item }: { item: TrashItem }) {
   const { trash } = useJournal();
   const { t } = useWords();
-  const act = useAct();
+  const restore = useRestore();
   const destroy = useDestroy();
   const title = titleOf(t, item.kind, item);
   const where = breadcrumb(t, item.bookTitle, item.bookmarkTitle);
@@ -88,7 +89,7 @@ function TrashRow({ item }: { item: TrashItem }) {
       <IconButton
         icon="rotateCcw"
         label={t('restoreItem', { title })}
-        onPress={() => act(() => trash.restore([item.id]))}
+        onPress={() => restore([item.id])}
       />
       <IconButton
         icon="trash"

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import 'react-native-gesture-handler/jestSetup';
 import { sandbox } from './fileSystem';
+import { resetShop } from './iap';
 
 jest.mock('expo-file-system', () => require('./fileSystem'));
 jest.mock('expo-image-manipulator', () => require('./imageManipulator'));
@@ -66,6 +67,15 @@ jest.mock('expo-screen-capture', () => {
     disableAppSwitcherProtectionAsync: set(false),
   };
 });
+jest.mock('../../../node_modules/expo-iap/build/ExpoIapModule', () => {
+  const { native } = require('./iap');
+  return {
+    __esModule: true,
+    default: native,
+    getNativeModule: () => native,
+    NATIVE_ERROR_CODES: {},
+  };
+});
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-image', () => ({ Image: require('react-native').View }));
@@ -80,6 +90,7 @@ jest.mock('@/editor/Editor', () => require('./editor'));
 jest.mock('@legendapp/list/react-native', () => require('./list'));
 
 beforeEach(() => {
+  resetShop();
   sandbox.root = mkdtempSync(join(tmpdir(), 'journal-phone-'));
   folders.push(sandbox.root);
 });

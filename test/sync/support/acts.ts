@@ -92,7 +92,9 @@ async function write(device: Device, random: Random, ledger: Ledger, id?: string
     page.photos.set(photos.at(-1)!, words);
   }
   const word = ledger.newWord('text');
-  const version: string = value(await visit.save({ base, title, entryDate, bodyJson: doc(word, photos) }));
+  const version: string = value(
+    await visit.save({ base, title, entryDate, bodyJson: doc(word, photos) }),
+  );
   await visit.end();
   page.words.push(word);
   giveUp((origin) => origin === base);

@@ -1,0 +1,56 @@
+// A pretend store, so that buying can be tried in a browser. No money moves.
+import type { SandboxAnswer, Store, StoreAnswer } from '@/core/ports';
+
+const ANSWER = 'sandbox-store-answer';
+/** `pending`, `revoked`, or the time of the purchase. */
+const ORDER = 'sandbox-store-order';
+
+const answer = () => (localStorage.getItem(ANSWER) ?? 'purchased') as SandboxAnswer;
+
+function owned(): StoreAnswer {
+  const order = localStorage.getItem(ORDER);
+  if (answer() === 'unreachable') return { state: 'unreachable' };
+  if (order === 'pending' || order === 'revoked') return { state: order };
+  return order ? { state: 'purchased', purchasedAt: Number(order) } : { state: 'absent' };
+}
+
+export function openStore(): Store {
+  let announce: ((answer: StoreAnswer) => void) | null = null;
+  const check = async () => owned();
+
+  return {
+    price: async () =>
+      answer() === 'unreachable' ? { state: 'unreachable' } : { state: 'priced', price: '$0.00' },
+    check,
+    restore: check,
+
+    async buy() {
+      const state = answer();
+      if (owned().state === 'purchased') return owned();
+      if (state === 'failed') return { state, message: 'The sandbox store declined the payment.' };
+      if (state === 'cancelled' || state === 'unreachable') return { state };
+      localStorage.setItem(ORDER, state === 'pending' ? state : `${Date.now()}`);
+      return owned();
+    },
+
+    listen(listener) {
+      announce = listener;
+      return () => void (announce = null);
+    },
+
+    sandbox: {
+      answer,
+      setAnswer(next) {
+        localStorage.setItem(ANSWER, next);
+        if (localStorage.getItem(ORDER) !== 'pending') return;
+        if (next === 'purchased') localStorage.setItem(ORDER, `${Date.now()}`);
+        if (next === 'cancelled' || next === 'failed') localStorage.removeItem(ORDER);
+        announce?.(owned());
+      },
+      refund() {
+        localStorage.setItem(ORDER, 'revoked');
+        announce?.(owned());
+      },
+    },
+  };
+}
