@@ -3,6 +3,7 @@ import { rmSync } from 'node:fs';
 import { createServer, request } from 'node:http';
 import { sandbox } from '@/cli/sandbox';
 import { driveError } from '@/cli/sandbox/drive';
+import { loadKeys, putKeys } from '@/core/lock/keys';
 import { createDrive } from '@/platform/drive';
 import { codec } from '@/platform/node';
 import { webCrypto } from '@/platform/standard';
@@ -171,4 +172,33 @@ test('over HTTP the sandbox keeps its files on disk, and refuses other sites and
     server.close();
     rmSync(folder, { recursive: true });
   }
+});
+
+test('devices that merged under different orders of their keys end with one form of a text', async () => {
+  const { a, b, page } = await pair(service);
+  for (const device of [a, b]) {
+    device.life.now += device === a ? 0 : MINUTE;
+    await device.lock.createPassword('blue ferry');
+    await device.lock.lockPages([page]);
+    await device.sync.wake();
+    // Each sends its own form before it sees the other's.
+    b.remote.intercept = ({ url }) =>
+      url.pathname.endsWith('changes')
+        ? {
+            status: 200,
+            body: JSON.stringify({
+              changes: [],
+              newStartPageToken: url.searchParams.get('pageToken'),
+            }),
+          }
+        : undefined;
+  }
+  b.remote.intercept = () => undefined;
+  const [older] = await loadKeys(a.context.db);
+  const [newer] = await loadKeys(b.context.db);
+  // B learns that A's key is retired before A's text arrives; A has taken in B's by then.
+  await b.context.write((write) => putKeys(write, [{ ...older, retired: true }]));
+  await syncAll(a, b);
+  for (const device of [a, b])
+    expect(await device.query('select keyId from bodies')).toEqual([{ keyId: newer.id }]);
 });

@@ -1,7 +1,9 @@
 // One whole exchange with the cloud. A kill at any point leaves a state that the next one finishes.
+import { isEqual } from 'es-toolkit';
 import { sql } from 'kysely';
 import { isFault, type CloudError } from '../cloud';
 import { literal, type Db } from '../db/connect';
+import { loadKeys } from '../lock/keys';
 import { doomedBatches, noteReplaced, removeReplaced, resend, thinBatches } from './compaction';
 import { pullAll } from './pull';
 import { pendingKeys, pushAll } from './push';
@@ -35,6 +37,7 @@ export async function exchange(run: Run, account: string, thorough: boolean): Pr
     await pullAll(run, await begin(run, account), false);
   }
   if (isDue) await write((write) => updateState(write, { recheckAt: null }));
+  await followKeyOrder(run);
 
   // A full cloud takes nothing more, but still gives and removes.
   const refusal = await send(run).catch((error: unknown) => {
@@ -46,6 +49,19 @@ export async function exchange(run: Run, account: string, thorough: boolean): Pr
   const error = (await transfer(run, plans, 'downloads')) ?? refusal;
   if (error) throw error;
   await write((write) => updateState(write, { lastSyncAt: write.now }));
+}
+
+/**
+ * Which encrypted form of a text wins depends on the order of the keys. When that has changed,
+ * earlier merges may have chosen differently on each device, so locked pages are offered again.
+ */
+async function followKeyOrder({ db, write }: Run): Promise<void> {
+  const keyOrder = (await loadKeys(db)).map(({ id }) => id);
+  if (keyOrder.length < 2 || isEqual(keyOrder, (await syncState.read(db)).keyOrder)) return;
+  await write(async (write) => {
+    await sql`update records set pending = pending + 1 where locked = 1`.execute(write.db);
+    await updateState(write, { keyOrder });
+  });
 }
 
 /** Whether the library has anything that the cloud lacks. */

@@ -11,6 +11,8 @@ export interface SyncState {
   lastSyncAt: number | null;
   /** When to look at everything once more, since a first listing can miss the newest files. */
   recheckAt: number | null;
+  /** The ids of the key records, in their order when the last pull ended. */
+  keyOrder: string[];
   /** Why sync turned itself off, until the writer has answered. */
   stopped: 'wiped' | 'other-account' | null;
 }
@@ -21,6 +23,7 @@ export const syncState = localValue<SyncState>('sync', {
   cursor: null,
   lastSyncAt: null,
   recheckAt: null,
+  keyOrder: [],
   stopped: null,
 });
 

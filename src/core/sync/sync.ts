@@ -1,39 +1,21 @@
-import { CloudError, type Cloud, type CloudFault } from '../cloud';
+import { CloudError, type Cloud } from '../cloud';
 import { topics, type LiveQuery } from '../db/changes';
 import { KEYS } from '../lock/keys';
 import type { PhotoFiles } from '../photos/files';
 import { entitlement } from '../plan/limits';
-import { isDiskFull, ok, refuse, type Result } from '../result';
+import { ok, refuse, type Result } from '../result';
 import type { Context } from '../write/context';
 import { createSchedule } from './schedule';
-import { syncState, updateState, type Progress, type Run, type SyncState } from './state';
+import { syncState, updateState, type Run, type SyncState } from './state';
+import { describe, NEEDS_WRITER, type SyncProblem, type SyncStatus } from './status';
 
 /** More photos than this are not moved over mobile data unasked. */
 const MANY_PHOTOS = 20;
 const TOPIC = 'sync';
 
-export type SyncProblem = CloudFault | 'disk-full';
-
-export interface SyncStatus extends Pick<SyncState, 'enabled' | 'lastSyncAt' | 'stopped'> {
-  service: Cloud['service'];
-  /** Whether the plan includes sync. */
-  allowed: boolean;
-  running: boolean;
-  progress: Progress | null;
-  problem: SyncProblem | null;
-  /** The service's own words, where the problem has no better name. */
-  detail: string;
-  /** Photos that wait for Wi-Fi, or for the writer's word. */
-  photosHeld: number;
-  /** Whether the cloud holds records that this version of the app cannot take in. */
-  unreadable: boolean;
-}
-
-/** Nothing but the writer, or a change of account, can mend these. */
-const NEEDS_WRITER: SyncProblem[] = ['signed-out', 'consent', 'account-waiting', 'blocked'];
-
 class Stopped extends Error {}
 
+export type { SyncProblem, SyncStatus };
 export type Sync = ReturnType<typeof createSync>;
 
 export function createSync(context: Context, cloud: Cloud, photoFiles: PhotoFiles) {
@@ -127,7 +109,8 @@ export function createSync(context: Context, cloud: Cloud, photoFiles: PhotoFile
 
   /** Runs if there is anything to send, unless the last run failed and its wait is not over. */
   async function flush(): Promise<void> {
-    if (!now.problem && (await isOn()) && (await (await engine()).hasNews(db))) await request();
+    const isWaiting = now.problem !== null && now.problem !== 'unfit';
+    if (!isWaiting && (await isOn()) && (await (await engine()).hasNews(db))) await request();
   }
 
   const stopListening = [
@@ -213,11 +196,4 @@ export function createSync(context: Context, cloud: Cloud, photoFiles: PhotoFile
       await last;
     },
   };
-}
-
-function describe(error: unknown): { problem: SyncProblem; detail: string; asked: number } {
-  if (error instanceof CloudError) {
-    return { problem: error.fault, detail: error.message, asked: error.retryAfter };
-  }
-  return { problem: isDiskFull(error) ? 'disk-full' : 'refused', detail: String(error), asked: 0 };
 }

@@ -95,7 +95,11 @@ async function settle(devices: Device[], random: Random) {
     const wrote = devices.some(({ link }) =>
       link.requests.some((request) => /POST|DELETE|save|remove|fetch|files\//.test(request)),
     );
-    if (round > 0 && !wrote) return;
+    // A chore may have encrypted an arriving text anew.
+    const pending = await Promise.all(
+      devices.map(({ query }) => query('select id from records where pending')),
+    );
+    if (round > 0 && !wrote && pending.flat().length === 0) return;
   }
   assert.fail('The devices never stop pushing');
 }
@@ -114,7 +118,10 @@ async function judge(devices: Device[], service: Service, ledger: Ledger) {
     for (const [id, record] of [...agreed].filter(
       ([, { vector }]) => Object.keys(vector).length > 0,
     ))
-      assert(records.has(id) && isSameRecord(record, records.get(id)!), `They differ on ${id}`);
+      assert(
+        records.has(id) && isSameRecord(record, records.get(id)!),
+        `They differ on ${id}\n${JSON.stringify(record)}\n${JSON.stringify(records.get(id))}`,
+      );
     for (const query of [shown, keys])
       assert.deepEqual(await device.query(query), await devices[0].query(query));
     assert.deepEqual(await device.query('select * from cloudWaiting'), []);
@@ -166,7 +173,7 @@ async function judgePage(
   }
 }
 
-async function dump(device: Device): Promise<Buffer> {
+export async function dump(device: Device): Promise<Buffer> {
   const tables = await device.query(
     `select name from sqlite_schema where type = 'table' and name not like '%_data'`,
   );

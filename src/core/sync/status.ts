@@ -1,0 +1,30 @@
+import { CloudError, type Cloud, type CloudFault } from '../cloud';
+import { isDiskFull } from '../result';
+import type { Progress, SyncState } from './state';
+
+export type SyncProblem = CloudFault | 'disk-full';
+
+export interface SyncStatus extends Pick<SyncState, 'enabled' | 'lastSyncAt' | 'stopped'> {
+  service: Cloud['service'];
+  /** Whether the plan includes sync. */
+  allowed: boolean;
+  running: boolean;
+  progress: Progress | null;
+  problem: SyncProblem | null;
+  /** The service's own words, where the problem has no better name. */
+  detail: string;
+  /** Photos that wait for Wi-Fi, or for the writer's word. */
+  photosHeld: number;
+  /** Whether the cloud holds records that this version of the app cannot take in. */
+  unreadable: boolean;
+}
+
+/** Nothing but the writer, or a change of account, can mend these. */
+export const NEEDS_WRITER: SyncProblem[] = ['signed-out', 'consent', 'account-waiting', 'blocked'];
+
+export function describe(error: unknown): { problem: SyncProblem; detail: string; asked: number } {
+  if (error instanceof CloudError) {
+    return { problem: error.fault, detail: error.message, asked: error.retryAfter };
+  }
+  return { problem: isDiskFull(error) ? 'disk-full' : 'refused', detail: String(error), asked: 0 };
+}
