@@ -11,6 +11,7 @@ const MARKS = {
   'www.googleapis.com': 'android',
   appDataFolder: 'android web',
   'sandbox-cloud-account': 'web',
+  'sandbox-store-answer': 'web',
   'sandbox.invalid': '',
 };
 

@@ -27,7 +27,6 @@ export const sync = messages({
     'サンドボックスのクラウドはこのコンピュータ上のフォルダで、ブラウザのプロファイル間で同期を試すためのものです。',
     '沙盒雲端是這部電腦上的資料夾，用來在瀏覽器設定檔之間試用同步。',
   ],
-  syncNeedsUnlimited: ['Unlimited', '무제한', '無制限', '無限版'],
   syncNow: ['Sync Now', '지금 동기화', '今すぐ同期', '立即同步'],
   syncing: ['Syncing…', '동기화 중…', '同期中…', '同步中…'],
   lastSynced: [

@@ -30,7 +30,7 @@ function Rows({ sync, status }: { sync: Sync; status: SyncStatus }) {
     <Section title={t('sync')} note={t(service === 'sandbox' ? 'syncSandboxNote' : 'syncNote')}>
       <SwitchRow
         label={t(`syncWith_${service}`)}
-        value={allowed ? undefined : t('syncNeedsUnlimited')}
+        value={allowed ? undefined : t('planUnlimited')}
         on={enabled}
         disabled={!allowed}
         onPress={enabled ? () => act(sync.turnOff) : turnOn}
