@@ -1,4 +1,4 @@
-const ESM_ONLY = 'kysely|fast-check|pure-rand|lucide-react-native';
+const ESM_ONLY = 'kysely|fast-check|pure-rand|lucide-react-native|@zip.js';
 
 /** Code without React runs on plain Node, through a compiler that starts quickly. */
 const node = {

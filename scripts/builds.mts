@@ -22,9 +22,18 @@ export function buildWeb() {
   });
 }
 
-/** Bundles TypeScript that runs on Node, leaving the packages to be found where they are. */
+/** Bundles TypeScript that runs on Node, with its packages, since loading them one by one is slow. */
 export async function buildForNode(entry: string, outfile: string) {
-  const options = { bundle: true, platform: 'node', format: 'esm', packages: 'external' } as const;
+  const options = {
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    external: ['sharp', 'esbuild', '@playwright/test'],
+    // CommonJS packages ask for Node's own modules with `require`.
+    banner: {
+      js: `import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);`,
+    },
+  } satisfies BuildOptions;
   await build({ ...options, entryPoints: [join(root, entry)], outfile, logLevel: 'error' });
 }
 

@@ -5,11 +5,12 @@ import { Failure } from './failure';
 import { withLibrary } from './library';
 import { printPages, printSearch } from './read';
 import { serve } from './serve';
-import { exportFile, importFile } from './transfer';
+import { exportFile, exportMarkdown, importFile } from './transfer';
 
 interface Options {
   library: string;
   replace?: boolean;
+  markdown?: boolean;
   limit: number;
 }
 
@@ -30,15 +31,17 @@ function wholeNumber(text: string): number {
   return Number(text);
 }
 
-command('import <path>', 'bring in a backup, merging it by default')
+command('import <path>', 'bring in a backup, a Day One export or Markdown, merging it by default')
   .option('--replace', 'put what the file lacks in the trash, and overwrite the rest')
   .action((path: string, { library, replace }: Options) =>
     withLibrary(library, (journal) => importFile(journal, path, !!replace)),
   );
 
-command('export <file>', 'write a backup').action((file: string, { library }: Options) =>
-  withLibrary(library, (journal) => exportFile(journal, file)),
-);
+command('export <path>', 'write a backup')
+  .option('--markdown', 'write a folder of Markdown and photos instead')
+  .action((path: string, { library, markdown }: Options) =>
+    withLibrary(library, (journal) => (markdown ? exportMarkdown : exportFile)(journal, path)),
+  );
 
 command('pages', 'print a JSON line for each page').action(({ library }: Options) =>
   withLibrary(library, printPages),

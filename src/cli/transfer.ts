@@ -1,16 +1,24 @@
 // The commands that bring a library in and take it out.
-import { rename, rm } from 'node:fs/promises';
-import { PASSWORD_LENGTH, type Journal } from '@/core';
+import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
+import { basename, resolve } from 'node:path';
+import { PASSWORD_LENGTH, type Job, type Journal } from '@/core';
 import { createFile, openFile } from '@/platform/node/files';
+import { folderWriter, readFolder } from '@/platform/node/folder';
 import { describeRefusal, describeReport } from '@/screens/backup/words';
 import { Failure } from './failure';
 import { readPassword, t, withJob } from './library';
+import { createUnlocker } from './read';
+
+async function prepare({ exchange }: Journal, path: string, job: Job) {
+  const names = { source: basename(resolve(path)), bookmark: t('general') };
+  if ((await stat(path)).isDirectory())
+    return exchange.prepareFolder(await readFolder(path), names, job);
+  const source = await openFile(path);
+  return exchange.prepareFile(source, names, job).finally(source.close);
+}
 
 export async function importFile(journal: Journal, path: string, replace: boolean): Promise<void> {
-  const source = await openFile(path);
-  const prepared = await withJob('Reading', (job) =>
-    journal.backup.prepareBackup(source, job),
-  ).finally(source.close);
+  const prepared = await withJob('Reading', (job) => prepare(journal, path, job));
   if (!prepared.ok) throw new Failure(describeRefusal(t, prepared).join(': '));
 
   const { needsPassword, apply, discard } = prepared.value;
@@ -45,4 +53,16 @@ export async function exportFile(journal: Journal, path: string): Promise<void> 
   } finally {
     await rm(partial, { force: true });
   }
+}
+
+export async function exportMarkdown(journal: Journal, folder: string): Promise<void> {
+  await mkdir(folder, { recursive: true });
+  if ((await readdir(folder)).length > 0) throw new Failure(`${folder} is not empty.`);
+  const unlockFor = createUnlocker(journal);
+  for (const id of await journal.exchange.lockedPagesIn({})) await unlockFor(id);
+  const exported = await withJob('Exporting', (job) =>
+    journal.exchange.markdownTo(folderWriter(folder), { withLocked: true }, job),
+  );
+  if (!exported.ok) throw new Failure('Cancelled.');
+  if (exported.value > 0) console.error(t('pagesLeftOut', { count: exported.value }));
 }

@@ -1,10 +1,13 @@
 import { pick } from 'es-toolkit';
 import { createBackup } from './backup/backup';
+import { createCalendar } from './calendar/calendar';
 import { createKeyring } from './crypto/keyring';
 import { createChanges } from './db/changes';
 import { createChores } from './db/chores';
 import { connect } from './db/connect';
 import { migrate } from './db/migrate';
+import { createExchange } from './exchange';
+import { createHistory } from './history/history';
 import { createLibrary } from './library/library';
 import { createPages } from './library/pages';
 import { readTexts } from './library/reader';
@@ -30,6 +33,8 @@ export type { ImportRefusal, PreparedImport } from './backup/backup';
 export type { LiveQuery } from './db/changes';
 export { NewerLibraryError } from './db/migrate';
 export { cleanTitle, type Place } from './library/library';
+export type { Scope } from './exchange';
+export type { Version } from './history/history';
 export type { Outline, Page, PageRow } from './library/pages';
 export { COVERS, PLAIN_COVER, type Book, type Bookmark } from './library/shelf';
 export type { Draft, Loaded, SaveRefusal, Visit } from './library/visit';
@@ -80,6 +85,7 @@ export function createJournal(context: Context) {
   const openedAt = ports.clock.now();
   const photos = createPhotos(context);
   const indexer = createIndexer(context);
+  const backup = createBackup(context, photos, indexer);
   const plan = createPlan(context);
   const trash = createTrash(context, planAllows, photos.sweep);
   const sync = ports.cloud && createSync(context, ports.cloud, photos.files);
@@ -94,7 +100,10 @@ export function createJournal(context: Context) {
     trash,
     search: createSearch(context, indexer),
     lock: createLock(context, photos, indexer),
-    backup: createBackup(context, photos, indexer),
+    backup,
+    exchange: createExchange(context, photos, backup),
+    calendar: createCalendar(db),
+    history: createHistory(context),
     settings: createSettings(context),
     plan,
     sync,

@@ -11,6 +11,7 @@ export interface Ports {
   /** Files that the system may delete at any time, and that no system backup holds. */
   cache: Files;
   images: Images;
+  zip: Zip;
   crypto: Crypto;
   codec: Codec;
   clock: Clock;
@@ -61,9 +62,39 @@ export interface Sink {
 /** A file that is read in pieces. */
 export interface Source {
   size: number;
+  /** Where it is, for an adapter whose native library wants a path. */
+  uri?: string;
   /** Gives fewer than `length` bytes only at the end of the file. */
   read(offset: number, length: number): Promise<Bytes>;
   close(): Promise<void>;
+}
+
+/** Named files to read: a zip, or a folder. */
+export interface Tree {
+  files: TreeFile[];
+  open(file: TreeFile): Promise<Source>;
+  close(): Promise<void>;
+}
+
+export interface TreeFile {
+  /** How its tree finds it. */
+  key: string;
+  /** As its maker named it, joined by `/`. It is not to be trusted. */
+  path: string;
+  size: number;
+  modifiedAt?: number;
+}
+
+export interface FileWriter {
+  add(path: string, bytes: Bytes): Promise<void>;
+  close(): Promise<void>;
+}
+
+export interface Zip {
+  /** Reads the listing alone. Rejects if it is no whole zip file. */
+  open(source: Source): Promise<Tree>;
+  /** Starts a zip file at a path of the cache. */
+  create(path: string): Promise<FileWriter>;
 }
 
 /** An image in any format the platform decodes: its bytes, or the address a picker gave. */

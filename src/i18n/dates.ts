@@ -2,6 +2,7 @@ import { memoize } from 'es-toolkit';
 
 const STYLES = {
   full: { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' },
+  long: { year: 'numeric', month: 'long', day: 'numeric' },
   dayAndYear: { year: 'numeric', month: 'short', day: 'numeric' },
   day: { month: 'short', day: 'numeric' },
   month: { year: 'numeric', month: 'long' },
@@ -27,6 +28,7 @@ export function createDates(locale: string) {
 
   return {
     full: (day: string) => format('full', day),
+    long: (day: string) => format('long', day),
     /** With the year only if it is not this one. */
     short: (day: string) => format(day.startsWith(today().slice(0, 4)) ? 'day' : 'dayAndYear', day),
     month: (month: string) => format('month', `${month}-01`),

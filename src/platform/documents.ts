@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Dimensions, Platform } from 'react-native';
 import type { Source } from '@/core/ports';
@@ -24,6 +25,13 @@ export const documents: Documents = {
 
   // Android's share sheet may offer no way to save on the device.
   ...(onAndroid && { saveCachedToFolder }),
+
+  async print(html) {
+    // iOS rejects when the dialog is closed without printing.
+    await withSystemScreen(() => printAsync({ html })).catch((error: { code?: string }) => {
+      if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+    });
+  },
 
   async pickFile() {
     // On Android the picker's own copy would be made on the main thread; iOS always makes one.

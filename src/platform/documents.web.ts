@@ -10,6 +10,20 @@ export const documents: Documents = {
     download(file, file.name);
   },
 
+  async print(html) {
+    const frame = Object.assign(document.createElement('iframe'), {
+      srcdoc: html,
+      ariaHidden: 'true',
+    });
+    frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
+    await new Promise((loaded) =>
+      document.body.appendChild(frame).addEventListener('load', loaded),
+    );
+    // It may hold locked pages, so it goes as soon as the dialog closes.
+    frame.contentWindow!.addEventListener('afterprint', () => frame.remove());
+    frame.contentWindow!.print();
+  },
+
   async pickFile() {
     const [file] = await withSystemScreen(() => chooseFiles({}));
     return file

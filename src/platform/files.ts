@@ -12,6 +12,7 @@ export function openFile(file: File): Source {
   const size = handle.size ?? 0;
   return {
     size,
+    uri: file.uri,
     async read(offset, length) {
       if (offset >= size) return new Uint8Array();
       handle.offset = offset;

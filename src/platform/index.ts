@@ -8,6 +8,7 @@ import { images } from './images';
 import { openSql } from './sql';
 import { openStore } from './store';
 import { vault } from './vault';
+import { zip } from './zip';
 
 /** The ports of a phone, or through each adapter's `.web` twin, of a browser. */
 export async function openPorts(onWaiting: () => void): Promise<Ports> {
@@ -18,6 +19,7 @@ export async function openPorts(onWaiting: () => void): Promise<Ports> {
     files,
     cache,
     images,
+    zip,
     crypto,
     codec,
     clock,

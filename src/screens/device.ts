@@ -23,6 +23,8 @@ export interface Documents {
   /** Offers a file of the core's cache to the share sheet; in the browser, downloads it. */
   shareCached(path: string, mime: string): Promise<void>;
   saveCachedToFolder?(path: string): Promise<void>;
+  /** Opens the system's print dialog, which can also save a PDF. */
+  print(html: string): Promise<void>;
   /** Must be called from a tap. Null if it is cancelled. `release` closes it and deletes any copy. */
   pickFile(): Promise<{ name: string; open(): Promise<Source>; release(): Promise<void> } | null>;
 }

@@ -92,6 +92,34 @@ export const CHECKS: Record<string, { expected: unknown; run(ports: Ports): Prom
       await outcome(() => codec.decodeUtf8(new Uint8Array([0xb0, 0xa1]))),
     ],
   },
+  'a zip gives back its names and bytes, and what is no zip is refused': {
+    expected: [
+      [
+        ['photos/a.jpg', 1, 9],
+        ['여행/海.md', 300, 7],
+      ],
+      'refused',
+    ],
+    async run({ zip, cache }) {
+      const writer = await zip.create('out/test.zip');
+      await writer.add('photos/a.jpg', new Uint8Array([9]));
+      await writer.add('여행/海.md', new Uint8Array(300).fill(7));
+      await writer.close();
+      const tree = await zip.open((await cache.open('out/test.zip'))!);
+      const files = [];
+      for (const file of tree.files)
+        files.push([
+          file.path,
+          file.size,
+          ...(await (await tree.open(file)).read(file.size - 1, 1)),
+        ]);
+      await cache.write('out/not.zip', new Uint8Array(99));
+      return [
+        files.sort((a, b) => a[1] - b[1]),
+        await outcome(async () => zip.open((await cache.open('out/not.zip'))!)),
+      ];
+    },
+  },
   'crypto hashes and makes distinct ids': {
     expected: [[227, 176, 196, 66], 16, true],
     run: async ({ crypto }) => [

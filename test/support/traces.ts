@@ -1,3 +1,4 @@
+import { tokenize } from '@/core/text/tokens';
 import { value, type Library } from './journal';
 import { seascape } from './pictures';
 
@@ -6,7 +7,7 @@ export const MARKS = {
   phrase: 'quince marmalade',
   oldVersion: 'lapsang souchong',
   rare: '鱻',
-  token: 'ㅜㅔㄹㄱ',
+  token: tokenize('쀍').slice(1),
 };
 
 export async function writeMarkedPage(library: Library, bookmarkId: string) {

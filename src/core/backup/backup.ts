@@ -33,7 +33,7 @@ export interface PreparedImport {
 
 const REMIND_AFTER = 30 * DAY;
 /** Files on their way out of the app. A lock or the next launch removes them. */
-const OUTBOX = 'shared';
+export const OUTBOX = 'shared';
 
 const lastExport = localValue<number | null>('lastExport', null);
 /** When the writer last had a copy of the library, or put the reminder away. */
@@ -45,6 +45,8 @@ function asRefusal(error: unknown): ImportRefusal {
   if (error instanceof Cancelled) return refuse('cancelled');
   throw error;
 }
+
+export type Backup = ReturnType<typeof createBackup>;
 
 export function createBackup(context: Context, photos: Photos, indexer: Indexer) {
   const { db, write, ports, chores } = context;
@@ -80,10 +82,14 @@ export function createBackup(context: Context, photos: Photos, indexer: Indexer)
     }
   }
 
-  /** Writes a backup into the cache, for the device to hand on. */
-  async function exportToCache(job?: Job) {
+  async function emptyOutbox() {
     await clearLeftovers();
     await cache.remove(OUTBOX);
+  }
+
+  /** Writes a backup into the cache, for the device to hand on. */
+  async function exportToCache(job?: Job) {
+    await emptyOutbox();
     if ((await cache.freeSpace()) < (await measure(db)).bytes) return refuse('no-space');
     const path = `${OUTBOX}/book-style-journal-${clock.localDay(clock.now())}.json`;
     let result;
@@ -177,6 +183,7 @@ export function createBackup(context: Context, photos: Photos, indexer: Indexer)
   return {
     exportTo,
     exportToCache,
+    emptyOutbox,
     prepare,
     prepareBackup: (source: Source, job: Job = {}) =>
       prepare(source.size, (stage) => readBackup(source, stage, ports, job)),

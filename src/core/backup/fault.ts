@@ -1,5 +1,11 @@
 export type Cause =
-  'not-a-backup' | 'not-utf8' | 'cut-short' | 'newer-version' | 'bad-record' | 'too-large';
+  | 'not-a-backup'
+  | 'not-utf8'
+  | 'cut-short'
+  | 'newer-version'
+  | 'bad-record'
+  | 'too-large'
+  | 'zip-too-large';
 
 /** Why a file cannot be imported. It is thrown inside the reader, and leaves the core as a refusal. */
 export class BadFile extends Error {

@@ -17,7 +17,19 @@ const PATHS_AT_ONCE = 64;
 
 /** Something in a file that is wrong, but costs no writing. */
 export interface Problem {
-  kind: 'parent-missing' | 'photo-missing' | 'photo-without-page' | 'text-reformatted';
+  kind:
+    | 'parent-missing'
+    | 'photo-missing'
+    | 'photo-without-page'
+    | 'text-reformatted'
+    | 'text-absent'
+    | 'entry-unreadable'
+    | 'date-unclear'
+    | 'file-absent'
+    | 'file-left-out'
+    | 'file-not-utf8'
+    | 'name-not-utf8'
+    | 'not-an-image';
   /** The title of what it concerns, or else its id. */
   name: string;
 }

@@ -17,8 +17,11 @@ const builtVersion = localValue('searchVersion', 0);
 const OPTIONS = `content = '', contentless_delete = 1, tokenize = ascii, prefix = 2`;
 const TABLES = { searchTitles: 'title', searchTexts: 'title, text' };
 
+/** One segment a step and fewer merges: most of indexing's time is otherwise spent on those. */
+const TUNING = { hashsize: 16_000_000, automerge: 8, pgsz: 8000 };
+
 /** Bytes of text a transaction: little behind a writer's back, more when someone waits for it. */
-const STEP = { background: 100_000, awaited: 2_000_000 };
+const STEP = { background: 100_000, awaited: 4_000_000 };
 const MOST_PAGES = 2000;
 
 const IDS_A_DAY = 2 ** 20;
@@ -47,6 +50,11 @@ export function createIndexer({ db, write, chores, changes, ports }: Context) {
         await sql.raw(`drop table if exists ${table}`).execute(write.db);
         await sql
           .raw(`create virtual table ${table} using fts5 (${columns}, ${OPTIONS})`)
+          .execute(write.db);
+      }
+      for (const [name, value] of Object.entries(TUNING)) {
+        await sql
+          .raw(`insert into searchTexts (searchTexts, rank) values ('${name}', ${value})`)
           .execute(write.db);
       }
       await write.db

@@ -20,15 +20,21 @@ function plainForm(character: string): string {
   return PLAIN[character] ?? ' ';
 }
 
-/** A character with marks that join it, or any outside the common ones that fold one to one. */
-const MAY_CHANGE_LENGTH =
-  /[^][\p{M}\u1160-\u11FF\uFF9E\uFF9F]+|[^\0-\x7F\u3000-\u3011\u3041-\u3096\u30A1-\u30FE\u3131-\u318E\u4E00-\u9FFF\uAC00-\uD7A3\uFF01-\uFF5E]/gu;
+/** Any character but the common ones that fold one to one. */
+const UNCOMMON =
+  /[^\0-\x7F\xB7\u2013\u2014\u2018-\u201D\u3000-\u3011\u3041-\u3096\u30A1-\u30FE\u3131-\u318E\u4E00-\u9FFF\uAC00-\uD7A3\uFF01-\uFF5E]/;
+/** One of those, or a character with the marks that join it. */
+const MAY_CHANGE_LENGTH = new RegExp(
+  `[^][\\p{M}\\u1160-\\u11FF\\uFF9E\\uFF9F]+|${UNCOMMON.source}`,
+  'gu',
+);
 
 export type Span = [start: number, end: number];
 
 /** Where a span of the folded text is in the original. It never cuts a character. */
 export function unfold(text: string, [start, end]: Span): Span {
   const original: Span = [start, end];
+  if (!UNCOMMON.test(text.slice(0, end + 1))) return original;
   /** How much longer the original is, up to here. */
   let gain = 0;
   for (const { 0: cluster, index } of text.matchAll(MAY_CHANGE_LENGTH)) {

@@ -19,34 +19,49 @@ export type Matcher = ReturnType<typeof createMatcher>;
 /** Finds terms in original text: as typed if any is there, else in their unfinished forms. */
 export function createMatcher(terms: Term[]) {
   const exact = patternOf(terms.map((term) => term.exact));
+  const unfolded = new RegExp(exact.source.replace(/[ぁ-ゖ]/g, withKatakana), 'i');
   const unfinished = once(() => patternOf(terms.flatMap((term) => term.unfinished)));
 
   function spansIn(text: string, most: number): Span[] {
     const folded = fold(text);
     const spans: Span[] = [];
-    for (const match of folded.matchAll(folded.search(exact) >= 0 ? exact : unfinished())) {
-      if (spans.push(unfold(text, [match.index, match.index + match[0].length])) === most) break;
+    const pattern = folded.search(exact) >= 0 ? exact : unfinished();
+    pattern.lastIndex = 0;
+    for (let match; spans.length < most && (match = pattern.exec(folded));) {
+      spans.push(unfold(text, [match.index, pattern.lastIndex]));
     }
     return spans;
   }
 
   const highlight = (text: string): Highlighted => ({ text, spans: spansIn(text, 8) });
 
-  /** A line's worth of the text, from a little before its first match. */
+  /** A line's worth of the text, from a little before a match. */
   function snippet(text: string): Highlighted {
-    const [start = 0, end = 0] = spansIn(text, 1)[0] ?? [];
+    // Most matches show in the text as it is, which spares folding a whole page for one line of it.
+    const guess = text.search(unfolded);
+    const near = guess < 0 ? null : cutAround(text, [guess, guess]);
+    return near?.spans.length ? near : cutAround(text, spansIn(text, 1)[0] ?? [0, 0]);
+  }
+
+  function cutAround(text: string, [start, end]: Span): Highlighted {
     const lineStart = text.lastIndexOf('\n', start) + 1;
     const from =
       start - lineStart > BEFORE
         ? edgeNear(text, start - BEFORE, start)
         : Math.min(lineStart, start);
     const to = edgeNear(text, Math.max(end, from + SNIPPET), Infinity);
-    const cut = text.slice(from, to).replaceAll('\n', ' ').trim();
-    return highlight(`${from > lineStart ? '…' : ''}${cut}${to < text.length ? '…' : ''}`);
+    const cut = highlight(text.slice(from, to).replaceAll('\n', ' ').trim());
+    const lead = from > lineStart ? '…' : '';
+    return {
+      text: lead + cut.text + (to < text.length ? '…' : ''),
+      spans: cut.spans.map(([first, last]) => [first + lead.length, last + lead.length]),
+    };
   }
 
   return { first: (text: string): Span | undefined => spansIn(text, 1)[0], highlight, snippet };
 }
+
+const withKatakana = (kana: string) => `[${kana}${String.fromCharCode(kana.charCodeAt(0) + 0x60)}]`;
 
 function patternOf(forms: Unit[][]): RegExp {
   const source = (unit: Unit) =>

@@ -6,7 +6,11 @@ import type { Term, Unit } from './query';
 const [A, Z] = [97, 122];
 const SYLLABLE = 'k';
 const LETTER = 'e';
-const PRIVATE_USE = 0xe000;
+const SPACE = 's';
+/** Keys are spelled in ASCII, which makes the tokens of a Korean text less than half as long. */
+const KEYS = 'ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎㅏㅐㅑㅒㅓㅔㅕㅖㅗㅛㅜㅠㅡㅣ';
+const spellKeys = (keys: string) =>
+  SYLLABLE + keys.replace(/./g, (key) => KEYS.indexOf(key).toString(36));
 
 const singles: (string | undefined)[] = Array.from({ length: 0x10000 });
 /** A letter's token holds the next letter too: single letters are too common to search quickly. */
@@ -14,23 +18,25 @@ const pairs: (string | undefined)[] = Array.from({ length: 0x4000 });
 
 function tokenOf(code: number): string {
   const character = String.fromCharCode(code);
-  if (isSyllable(character)) return SYLLABLE + keystrokes(character);
+  if (isSyllable(character)) return spellKeys(keystrokes(character));
   if (code >= A && code <= Z) return LETTER + character;
   // The tokenizer would drop spaces and punctuation, and half a surrogate pair is no UTF-8.
-  if (code < 0x80) return String.fromCharCode(PRIVATE_USE + code);
-  return (code >= 0xd800 && code < PRIVATE_USE + 0x80) || code > 0xfffc ? `x${code}` : character;
+  if (character === ' ') return SPACE;
+  const isUnfit = code < 0x80 || (code >= 0xd800 && code <= 0xdfff) || code > 0xfffc;
+  return isUnfit && !/\d/.test(character) ? `x${code.toString(36)}` : character;
 }
 
 function tokensOf(text: string): string[] {
-  const tokens: string[] = [];
-  for (let at = 0, code = text.charCodeAt(0); at < text.length; at++) {
-    const next = text.charCodeAt(at + 1);
-    tokens.push(
+  // oxlint-disable-next-line unicorn/no-new-array -- sized at once, since this loop is indexing's hottest
+  const tokens = new Array<string>(text.length);
+  // From the end, each character's follower is already known.
+  for (let at = text.length - 1, next = 0; at >= 0; at--) {
+    const code = text.charCodeAt(at);
+    tokens[at] =
       code >= A && code <= Z && next >= A && next <= Z
         ? (pairs[(code << 7) | next] ??= LETTER + String.fromCharCode(code, next))
-        : (singles[code] ??= tokenOf(code)),
-    );
-    code = next;
+        : (singles[code] ??= tokenOf(code));
+    next = code;
   }
   return tokens;
 }
@@ -49,7 +55,7 @@ function phrase(units: Unit[]): string {
   const text = units.map((unit) => (typeof unit === 'string' ? unit : ' ')).join('');
   const parts = tokensOf(text).map((token, at) => {
     const unit = units[at]!;
-    return typeof unit === 'string' ? `"${token}"` : `"${SYLLABLE}${unit.keys}"*`;
+    return typeof unit === 'string' ? `"${token}"` : `"${spellKeys(unit.keys)}"*`;
   });
   // What follows a last letter is unknown: the token before it already has it, or it is a prefix.
   if (/[a-z]{2}$/.test(text)) parts.pop();

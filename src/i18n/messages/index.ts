@@ -1,7 +1,9 @@
 import { backup } from './backup';
 import { common } from './common';
+import { exchange } from './exchange';
 import { library } from './library';
 import { lock } from './lock';
+import { memories } from './memories';
 import { page } from './page';
 import { plan } from './plan';
 import { search } from './search';
@@ -10,8 +12,10 @@ import { sync } from './sync';
 export const MESSAGES = {
   ...backup,
   ...common,
+  ...exchange,
   ...library,
   ...lock,
+  ...memories,
   ...page,
   ...plan,
   ...search,

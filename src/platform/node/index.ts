@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import type { Codec, Ports } from '@/core/ports';
 import { clock } from '../clock';
 import { checkBase64, utf8, webCrypto } from '../standard';
+import { streamZip } from '../streamZip';
 import { folderFiles } from './files';
 import { images } from './images';
 import { openSql } from './sql';
@@ -21,6 +22,7 @@ export function nodePorts(folder: string): Ports {
     files: folderFiles(folder),
     cache: folderFiles(join(folder, 'cache')),
     images,
+    zip: streamZip(folderFiles(join(folder, 'cache'))),
     crypto: webCrypto(),
     codec,
     clock,

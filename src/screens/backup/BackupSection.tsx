@@ -2,6 +2,7 @@ import { Button, IconButton } from '@/design/Button';
 import { Banner } from '@/design/Notice';
 import { Row, Section } from '@/design/Section';
 import { useWords } from '@/i18n';
+import { useTakeOut } from '../exchange/useTakeOut';
 import { useJournal, useLive } from '../shared/app';
 import { useAct } from '../shared/useAct';
 import { useExport } from './useExport';
@@ -9,13 +10,15 @@ import { useImport } from './useImport';
 
 export function BackupSection() {
   const { t, dates } = useWords();
+  const { asMarkdown } = useTakeOut();
   const last = useLive(useJournal().backup.lastExport());
   return (
     <Section
       title={t('backup')}
-      note={last ? t('lastExport', { when: dates.moment(last) }) : t('neverExported')}
+      note={`${last ? t('lastExport', { when: dates.moment(last) }) : t('neverExported')}\n${t('importKinds')}`}
     >
       <Row label={t('exportLibrary')} onPress={useExport()} />
+      <Row label={t('asMarkdown')} onPress={() => asMarkdown(t('library'), {})} />
       <Row label={t('importLibrary')} onPress={useImport()} />
     </Section>
   );

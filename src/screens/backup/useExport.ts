@@ -4,28 +4,40 @@ import { useDialogs } from '../shared/dialogs';
 import { useAct } from '../shared/useAct';
 import { useJob } from '../shared/useJob';
 
-export function useExport() {
-  const { journal, device, drafts } = useApp();
+/** Hands on a file that `make` writes into the cache, asking where to if the device has a choice. */
+export function useHandOn() {
+  const { shareCached, saveCachedToFolder } = useApp().device;
   const { t } = useWords();
-  const { menu, toast } = useDialogs();
+  const { menu } = useDialogs();
+  const act = useAct();
+
+  return (mime: string, make: () => Promise<string | undefined>) => {
+    // A share sheet does not say whether anything was saved, so neither does the app.
+    const through = (way: typeof shareCached) => async () => {
+      const path = await make();
+      if (path) await act(() => way(path, mime));
+    };
+    if (!saveCachedToFolder) return through(shareCached)();
+    return menu(t('export'), [
+      { label: t('saveToFolder'), icon: 'folderInput', run: through(saveCachedToFolder) },
+      { label: t('share'), icon: 'share', run: through(shareCached) },
+    ]);
+  };
+}
+
+export function useExport() {
+  const { journal, drafts } = useApp();
+  const { t } = useWords();
+  const { toast } = useDialogs();
+  const handOn = useHandOn();
   const runJob = useJob();
   const act = useAct();
 
-  async function exportWith(handOn: (path: string, mime: string) => Promise<void>) {
-    await drafts.flush();
-    const exported = await act(() => runJob(t('exporting'), journal.backup.exportToCache));
-    if (!exported) return;
-    const { path, photosLeftOut } = exported.value;
-    // A share sheet does not say whether anything was saved, so neither does the app.
-    await act(() => handOn(path, 'application/json'));
-    if (photosLeftOut > 0) toast(t('photosLeftOut', { count: photosLeftOut }));
-  }
-
-  const { shareCached, saveCachedToFolder } = device;
-  if (!saveCachedToFolder) return () => exportWith(shareCached);
   return () =>
-    menu(t('exportLibrary'), [
-      { label: t('saveToFolder'), icon: 'folderInput', run: () => exportWith(saveCachedToFolder) },
-      { label: t('share'), icon: 'share', run: () => exportWith(shareCached) },
-    ]);
+    handOn('application/json', async () => {
+      await drafts.flush();
+      const made = await act(() => runJob(t('exporting'), journal.backup.exportToCache));
+      if (made?.value.photosLeftOut) toast(t('photosLeftOut', { count: made.value.photosLeftOut }));
+      return made?.value.path;
+    });
 }

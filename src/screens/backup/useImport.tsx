@@ -64,7 +64,11 @@ export function useImport() {
     const file = await device.pickFile();
     if (!file) return;
     const prepared = await runJob(t('reading'), async (job) =>
-      journal.backup.prepareBackup(await file.open(), job),
+      journal.exchange.prepareFile(
+        await file.open(),
+        { source: file.name, bookmark: t('general') },
+        job,
+      ),
     ).finally(file.release);
     if (!prepared.ok) return explain(prepared);
 

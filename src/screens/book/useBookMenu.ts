@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 import type { Book, Bookmark, Outline } from '@/core';
 import { useWords } from '@/i18n';
+import { useTakeOut } from '../exchange/useTakeOut';
 import { useJournal } from '../shared/app';
 import { useDialogs } from '../shared/dialogs';
 import { titleOf } from '../shared/titles';
@@ -21,6 +22,7 @@ export function useBookMenu({ book, bookmark, outline, onSelect, onJump }: Subje
   const { menu } = useDialogs();
   const { renameItem } = useShelfActions();
   const act = useAct();
+  const takeOut = useTakeOut();
   const years = uniq(outline?.months.map(({ month }) => month.slice(0, 4)) ?? []);
 
   const chooseSort = ({ id, sort: current }: Bookmark) =>
@@ -48,5 +50,6 @@ export function useBookMenu({ book, bookmark, outline, onSelect, onJump }: Subje
         run: () => onSelect(bookmark.id),
       },
       renameItem('book', book),
+      takeOut.itemFor(titleOf(t, 'book', book), { bookId: book.id }),
     ]);
 }

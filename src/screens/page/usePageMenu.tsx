@@ -1,6 +1,9 @@
 import type { Page } from '@/core';
 import { useWords } from '@/i18n';
+import { useTakeOut } from '../exchange/useTakeOut';
+import { HistorySheet } from '../history/HistorySheet';
 import { useLockItems } from '../lock/useLockItems';
+import { usePasswords } from '../lock/usePasswords';
 import { useApp } from '../shared/app';
 import { useDialogs } from '../shared/dialogs';
 import { titleOf } from '../shared/titles';
@@ -9,9 +12,11 @@ import { useItemActions } from '../shared/useItemActions';
 export function usePageMenu(page: Page, leave: () => void) {
   const { drafts } = useApp();
   const { t } = useWords();
-  const { menu } = useDialogs();
+  const { menu, open } = useDialogs();
+  const { unlockFor } = usePasswords();
   const actions = useItemActions();
   const locks = useLockItems();
+  const takeOut = useTakeOut();
 
   async function remove() {
     // A save that came after the deletion would bring the page back.
@@ -20,12 +25,19 @@ export function usePageMenu(page: Page, leave: () => void) {
     await actions.remove([page.id]);
   }
 
+  async function showHistory() {
+    if (!(await drafts.flush()) || !(await unlockFor([page.id]))) return;
+    await open((close) => <HistorySheet pageId={page.id} onClose={close} />);
+  }
+
   return () => {
     void drafts.flush();
     return menu(titleOf(t, 'page', page), [
       actions.pinItem(page),
       locks.itemFor(page),
       actions.moveItem(page.id),
+      { label: t('history'), icon: 'history', run: showHistory },
+      takeOut.itemFor(titleOf(t, 'page', page), { pageId: page.id }),
       actions.deleteItem(remove),
     ]);
   };

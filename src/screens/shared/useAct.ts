@@ -7,6 +7,8 @@ import { useDialogs } from './dialogs';
 const REFUSALS: Record<string, MessageKey> = {
   missing: 'missing',
   damaged: 'damaged',
+  'too-long-to-print': 'tooLongToPrint',
+  'nothing-to-take': 'noPages',
   'no-space': 'diskFull',
 };
 

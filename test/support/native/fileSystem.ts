@@ -13,6 +13,9 @@ class Entry {
   get uri() {
     return `file://${this.path}`;
   }
+  get parentDirectory() {
+    return new Directory(dirname(this.path));
+  }
   get name() {
     return basename(this.path);
   }
@@ -25,8 +28,8 @@ export class Directory extends Entry {
   get exists() {
     return fs.existsSync(this.path) && fs.statSync(this.path).isDirectory();
   }
-  create({ idempotent = false } = {}) {
-    if (!(idempotent && this.exists)) fs.mkdirSync(this.path);
+  create({ idempotent = false, intermediates = false } = {}) {
+    if (!(idempotent && this.exists)) fs.mkdirSync(this.path, { recursive: intermediates });
   }
   list() {
     return fs.readdirSync(this.path).map((name) => new File(this, name));

@@ -77,6 +77,8 @@ jest.mock('../../../node_modules/expo-iap/build/ExpoIapModule', () => {
   };
 });
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
+jest.mock('react-native-zip-archive', () => require('./zipArchive'));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-image', () => ({ Image: require('react-native').View }));
 jest.mock('react-native-keyboard-controller', () =>

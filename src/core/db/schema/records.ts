@@ -130,4 +130,5 @@ export const recordsV1 = [
     data text not null,
     unique (pageId, origin)
   ) strict`,
+  `create index versionsByAge on versions (keptAt)`,
 ];

@@ -1,0 +1,29 @@
+import { closeLibraries, openLibrary } from '@test/support/journal';
+
+afterEach(closeLibraries);
+
+test("a month has its books' colours, and a day its pages and those of earlier years", async () => {
+  const library = await openLibrary();
+  const [teal, red] = [
+    await library.addBook('Teal', '#2C6468'),
+    await library.addBook('Red', '#8C3B32'),
+  ];
+  const add = ({ bookmarkId }, day: string) =>
+    library.addPage(bookmarkId, { title: day, text: 'text', day });
+  for (const day of ['2026-03-03', '2026-03-03', '2026-04-01', '2019-03-03', '2027-03-03'])
+    await add(teal, day);
+  await add(red, '2026-03-03');
+  await library.trash.put([await add(red, '2026-03-31')]);
+  await library.lock.createPassword('password');
+  await library.lock.lockPages([await add(red, '2025-03-03')]);
+
+  expect(await library.calendar.month('2026-03').read()).toEqual({
+    '2026-03-03': ['#2C6468', '#8C3B32'],
+  });
+  const { pages, memories } = await library.calendar.day('2026-03-03').read();
+  expect(pages).toHaveLength(3);
+  expect(memories.map(({ title, snippet }) => [title.text, snippet.text])).toEqual([
+    ['2025-03-03', ''],
+    ['2019-03-03', 'text'],
+  ]);
+});

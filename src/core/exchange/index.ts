@@ -1,0 +1,66 @@
+import { OUTBOX, type Backup } from '../backup/backup';
+import { Cancelled } from '../backup/fault';
+import type { Photos } from '../photos/photos';
+import type { FileWriter, Source, Tree } from '../ports';
+import { ok, refuse, type Job, type Refusal } from '../result';
+import type { Context } from '../write/context';
+import type { Names } from './bringIn';
+import type { PrintWords } from './print';
+import { eachWindow, type Scope } from './walk';
+
+export type { Scope };
+
+function asCancelled(error: unknown): Refusal<'cancelled'> {
+  if (error instanceof Cancelled) return refuse('cancelled');
+  throw error;
+}
+
+/** Other apps' formats, in and out. Their parsers are large, and load on first use. */
+export function createExchange(context: Context, photos: Photos, backup: Backup) {
+  const { ports } = context;
+  const load = () => import('./formats');
+
+  /** Gives the number of pages left out. */
+  async function markdownTo(files: FileWriter, scope: Scope, job: Job = {}) {
+    const { writeMarkdown } = await load();
+    return writeMarkdown(context, photos, scope, files, job)
+      .finally(files.close)
+      .then(ok<number>, asCancelled);
+  }
+
+  return {
+    /** Stages a backup, a Day One export or Markdown, whichever the file is. */
+    prepareFile: async (source: Source, names: Names, job: Job = {}) =>
+      (await load()).prepareFile(backup, ports, source, names, job),
+    prepareFolder: async (tree: Tree, names: Names, job: Job = {}) =>
+      (await load()).prepareTree(backup, ports, tree, names, job),
+
+    async lockedPagesIn(scope: Scope): Promise<string[]> {
+      const ids: string[] = [];
+      await eachWindow(
+        context,
+        scope,
+        (leaves) => void ids.push(...leaves.flatMap(({ page }) => (page.locked ? page.id : []))),
+      );
+      return ids;
+    },
+
+    markdownTo,
+
+    /** Writes a zip into the cache, for the device to hand on. */
+    async markdownToCache(name: string, scope: Scope, job?: Job) {
+      const path = `${OUTBOX}/${(await load()).safeName(name)}.zip`;
+      await backup.emptyOutbox();
+      let result;
+      try {
+        result = await markdownTo(await ports.zip.create(path), scope, job);
+        return result.ok ? ok({ path, leftOut: result.value }) : result;
+      } finally {
+        if (!result?.ok) await ports.cache.remove(path);
+      }
+    },
+
+    printable: async (scope: Scope, words: PrintWords, job: Job = {}) =>
+      (await load()).printable(context, photos, scope, words, job).catch(asCancelled),
+  };
+}

@@ -1,0 +1,93 @@
+import * as fc from 'fast-check';
+import { fromMarkdown } from './fromMarkdown';
+import { safeName } from './takeOut';
+import { toMarkdown } from './toMarkdown';
+
+const text = fc.string({
+  unit: fc.constantFrom(...Array.from('ab 1.#*_`~[]()<>&!\\-+=|:「海」한🌊')),
+  minLength: 1,
+  maxLength: 8,
+});
+const marks = fc.oneof(
+  fc.constant([]),
+  fc.constant([{ type: 'code' }]),
+  fc.subarray([
+    { type: 'bold' },
+    { type: 'italic' },
+    { type: 'link', attrs: { href: 'https://example.com/a_(b)&c' } },
+    { type: 'strike' },
+  ]),
+);
+const run = fc
+  .tuple(text, marks)
+  .map(([text, marks]) => ({ type: 'text', text, ...(marks.length > 0 && { marks }) }));
+// The editor joins neighbours with the same marks, so it never holds two.
+const inline = fc
+  .array(fc.oneof(run, run, run, fc.constant({ type: 'hardBreak' })), { maxLength: 4 })
+  .map((nodes: any[]) =>
+    nodes.filter(
+      (node, at) =>
+        !node.text ||
+        !nodes[at - 1]?.text ||
+        JSON.stringify(node.marks) !== JSON.stringify(nodes[at - 1].marks),
+    ),
+  );
+const holding = (node: object) => (content: object[]) => ({
+  ...node,
+  ...(content.length > 0 && { content }),
+});
+const paragraph = inline.map(holding({ type: 'paragraph' }));
+const some = (item) => fc.array<object>(item, { minLength: 1, maxLength: 3 });
+
+const { block } = fc.letrec((tie) => {
+  const item = (node: object) =>
+    fc
+      .tuple(paragraph, fc.array<object>(tie('block'), { maxLength: 1 }))
+      .map(([first, rest]) => ({ ...node, content: [first, ...rest] }));
+  return {
+    block: fc.oneof(
+      { maxDepth: 2 },
+      paragraph,
+      inline.map(holding({ type: 'heading', attrs: { level: 2 } })),
+      text.map((text) => ({
+        type: 'codeBlock',
+        attrs: { language: null },
+        content: [{ type: 'text', text }],
+      })),
+      fc.constant({ type: 'horizontalRule' }),
+      some(tie('block')).map(holding({ type: 'blockquote' })),
+      some(item({ type: 'listItem' })).map(holding({ type: 'bulletList' })),
+      some(item({ type: 'listItem' })).map(holding({ type: 'orderedList', attrs: { start: 9 } })),
+      some(item({ type: 'taskItem', attrs: { checked: true } })).map(holding({ type: 'taskList' })),
+    ),
+  };
+});
+
+test('any page reads back the same from its Markdown', () => {
+  void fc.assert(
+    fc.property(some(block), (blocks: any) => {
+      expect(fromMarkdown(toMarkdown(blocks, () => undefined))).toEqual(blocks);
+    }),
+    { seed: 9, numRuns: 500 },
+  );
+});
+
+test('ordinary formatting is spelled the ordinary way, and a table stays as text', () => {
+  const markdown = '## Day one\n\nA **bold** and *quiet* day.\n\n- [x] Post the cards';
+  expect(toMarkdown(fromMarkdown(markdown), () => undefined)).toBe(markdown);
+  expect(fromMarkdown('| a |\n|---|')[0].content.map((node) => node.text)).toEqual([
+    '| a |',
+    undefined,
+    '|---|',
+  ]);
+});
+
+test('a title never becomes a path or a hidden or reserved name', () => {
+  expect(['../../etc', '.git', 'CON', 'a:b?.', ''].map(safeName)).toEqual([
+    'etc',
+    'git',
+    '_CON',
+    'a b',
+    '_',
+  ]);
+});

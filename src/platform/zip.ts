@@ -1,0 +1,44 @@
+import { once } from 'es-toolkit';
+import { Directory, File } from 'expo-file-system';
+import * as archive from 'react-native-zip-archive';
+import type { Zip } from '@/core/ports';
+import { cache, cachedFile, openFile } from './files';
+
+const pathOf = (uri: string) => decodeURIComponent(uri.replace(/^file:\/\//, ''));
+
+/** The native library works on whole folders. If a kill leaves this one, the next launch removes it. */
+function scratch() {
+  const name = `import/${crypto.randomUUID()}`;
+  return { name, uri: cachedFile(name).uri, remove: () => cache.remove(name) };
+}
+
+export const zip: Zip = {
+  async open({ uri }) {
+    const entries = await archive.listContents(pathOf(uri!));
+    const folder = scratch();
+    // Nothing is extracted until the core has checked the names and sizes, and asks for a file.
+    const extract = once(() => archive.unzip(pathOf(uri!), pathOf(folder.uri)));
+    return {
+      files: entries
+        .filter(({ isDirectory }) => !isDirectory)
+        .map(({ path, size }) => ({ key: path, path, size })),
+      async open({ key }) {
+        await extract();
+        return openFile(new File(new Directory(folder.uri), key));
+      },
+      close: folder.remove,
+    };
+  },
+
+  async create(path) {
+    const folder = scratch();
+    new Directory(folder.uri).create({ intermediates: true });
+    return {
+      add: (name, bytes) => cache.write(`${folder.name}/${name}`, bytes),
+      async close() {
+        cachedFile(path).parentDirectory.create({ intermediates: true, idempotent: true });
+        await archive.zip(pathOf(folder.uri), pathOf(cachedFile(path).uri)).finally(folder.remove);
+      },
+    };
+  },
+};

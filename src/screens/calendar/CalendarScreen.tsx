@@ -1,0 +1,110 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Bookmark, Hit } from '@/core';
+import { Button, IconButton } from '@/design/Button';
+import { useLayout } from '@/design/layout';
+import { MonthGrid } from '@/design/MonthGrid';
+import { Screen, ScreenTitle, TopBar } from '@/design/Screen';
+import { Text } from '@/design/Text';
+import { space } from '@/design/theme';
+import { useWords } from '@/i18n';
+import { today } from '@/i18n/dates';
+import { useJournal, useLive } from '../shared/app';
+import { BookmarkPicker } from '../shared/BookmarkPicker';
+import { useDialogs } from '../shared/dialogs';
+import { HitRow, useHitHeight } from '../shared/HitList';
+import { BackButton } from '../shared/navigation';
+import { useShelfActions } from '../shared/useShelfActions';
+
+const ROWS_AT_ONCE = 20;
+
+export function CalendarScreen() {
+  const { calendar, library } = useJournal();
+  const { t, dates } = useWords();
+  const dialogs = useDialogs();
+  const actions = useShelfActions();
+  const [day, setDay] = useState(today);
+  const [month, setMonth] = useState(day.slice(0, 7));
+  const marks = useLive(calendar.month(month));
+  const written = useLive(calendar.day(day));
+  const padding = {
+    paddingHorizontal: useLayout().margin,
+    paddingBottom: useSafeAreaInsets().bottom + space.xxl,
+  };
+
+  async function addPage() {
+    const books = await library.books().read();
+    if (books.length === 0) return actions.addBook(books);
+    const bookmark = await dialogs.open<Bookmark>((close) => (
+      <BookmarkPicker title={t('fileUnder')} onClose={close} />
+    ));
+    if (bookmark) await actions.addPage(bookmark.id, day);
+  }
+
+  function showToday() {
+    setDay(today());
+    setMonth(today().slice(0, 7));
+  }
+
+  return (
+    <Screen>
+      <TopBar start={<BackButton />}>
+        <Button label={t('today')} onPress={showToday} />
+      </TopBar>
+      <ScreenTitle>{t('calendar')}</ScreenTitle>
+      <ScrollView contentContainerStyle={padding}>
+        <MonthGrid
+          month={month}
+          chosen={day}
+          marksOf={(one) => marks?.[one] && { colors: marks[one], label: t('hasPages') }}
+          onMonth={setMonth}
+          onDay={setDay}
+        />
+        <View style={styles.day}>
+          <Text role="heading" variant="heading" style={styles.fill}>
+            {dates.full(day)}
+          </Text>
+          <IconButton icon="pencil" tone="ribbon" label={t('newPageForDay')} onPress={addPage} />
+        </View>
+        {written?.pages.length === 0 && (
+          <Text variant="excerpt" tone="muted">
+            {t('nothingThatDay')}
+          </Text>
+        )}
+        {written && <Pages key={day} hits={written.pages} />}
+        {!!written?.memories.length && (
+          <>
+            <Text role="heading" variant="heading" style={styles.memories}>
+              {t('onThisDay')}
+            </Text>
+            <Pages hits={written.memories} />
+          </>
+        )}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+/** An import may put thousands of pages on one day. */
+function Pages({ hits }: { hits: Hit[] }) {
+  const { t } = useWords();
+  const height = useHitHeight();
+  const [shown, setShown] = useState(ROWS_AT_ONCE);
+  return (
+    <>
+      {hits.slice(0, shown).map((hit) => (
+        <View key={hit.id} style={{ height }}>
+          <HitRow hit={hit} />
+        </View>
+      ))}
+      {hits.length > shown && <Button label={t('showMore')} onPress={() => setShown(shown * 2)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  day: { flexDirection: 'row', alignItems: 'center', marginRight: -space.m },
+  memories: { marginTop: space.xl },
+});

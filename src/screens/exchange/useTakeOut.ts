@@ -1,0 +1,80 @@
+import type { Scope } from '@/core';
+import type { MenuItem } from '@/design/Menu';
+import { useWords } from '@/i18n';
+import { languageOfText } from '@/i18n/language';
+import { useHandOn } from '../backup/useExport';
+import { usePasswords } from '../lock/usePasswords';
+import { useApp } from '../shared/app';
+import { useDialogs } from '../shared/dialogs';
+import { useAct } from '../shared/useAct';
+import { useJob } from '../shared/useJob';
+
+/** Takes a page, a book or the library out as Markdown or to print. */
+export function useTakeOut() {
+  const {
+    journal: { exchange },
+    device,
+    drafts,
+  } = useApp();
+  const { t, dates, language } = useWords();
+  const { menu, toast } = useDialogs();
+  const { unlockFor } = usePasswords();
+  const handOn = useHandOn();
+  const runJob = useJob();
+  const act = useAct();
+  const mention = (leftOut: number) => leftOut > 0 && toast(t('pagesLeftOut', { count: leftOut }));
+
+  /** Locked pages go only if the writer says so, and unlocks. */
+  async function withChoice(scope: Scope, work: (scope: Scope) => Promise<unknown>) {
+    await drafts.flush();
+    const locked = await exchange.lockedPagesIn(scope);
+    if (locked.length === 0) return work(scope);
+    return menu(t('lockedPagesAsk'), [
+      !scope.pageId && { label: t('leaveLockedOut'), icon: 'lock', run: () => work(scope) },
+      {
+        label: t('includeLocked'),
+        icon: 'lockOpen',
+        run: async () => (await unlockFor(locked)) && work({ ...scope, withLocked: true }),
+      },
+    ]);
+  }
+
+  const asMarkdown = (name: string, whole: Scope) =>
+    withChoice(whole, async (scope) =>
+      handOn('application/zip', async () => {
+        const made = await act(() =>
+          runJob(t('exporting'), (job) => exchange.markdownToCache(name, scope, job)),
+        );
+        if (made) mention(made.value.leftOut);
+        return made?.value.path;
+      }),
+    );
+
+  const asPdf = (whole: Scope) =>
+    withChoice(whole, async (scope) => {
+      const words = {
+        contents: t('contents'),
+        untitled: t('untitled'),
+        date: dates.long,
+        languageOf: (text: string) => languageOfText(text, language),
+      };
+      const made = await act(() =>
+        runJob(t('exporting'), (job) => exchange.printable(scope, words, job)),
+      );
+      if (!made) return;
+      mention(made.value.leftOut);
+      await act(() => device.print(made.value.html));
+    });
+
+  const itemFor = (name: string, scope: Scope): MenuItem => ({
+    label: t('export'),
+    icon: 'share',
+    run: () =>
+      menu(t('export'), [
+        { label: t('asPdf'), icon: 'printer', run: () => asPdf(scope) },
+        { label: t('asMarkdown'), icon: 'fileText', run: () => asMarkdown(name, scope) },
+      ]),
+  });
+
+  return { asMarkdown, itemFor };
+}

@@ -1,0 +1,88 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Version } from '@/core';
+import { Button } from '@/design/Button';
+import { Sheet } from '@/design/Sheet';
+import { Text } from '@/design/Text';
+import { space, TARGET } from '@/design/theme';
+import { Touch } from '@/design/Touch';
+import { useWords } from '@/i18n';
+import { useJournal, useLive } from '../shared/app';
+import { useDialogs } from '../shared/dialogs';
+import { useAct } from '../shared/useAct';
+import { Preview } from './Preview';
+
+const ROWS_AT_ONCE = 20;
+
+/** A page's earlier versions. The page must be unlocked; locking again closes every sheet. */
+export function HistorySheet({ pageId, onClose }: { pageId: string; onClose(): void }) {
+  const { history } = useJournal();
+  const { t } = useWords();
+  const dialogs = useDialogs();
+  const act = useAct();
+  const versions = useLive(history.versions(pageId));
+  const [shown, setShown] = useState(ROWS_AT_ONCE);
+
+  async function preview(version: Version) {
+    const text = await act(() => history.read(version.id));
+    const restore =
+      text &&
+      (await dialogs.open<true>((close) => (
+        <Preview version={version} text={text.value} onClose={close} />
+      )));
+    if (restore && (await act(() => history.restore(version.id)))) onClose();
+  }
+
+  async function clear() {
+    if (
+      await dialogs.confirm({
+        title: t('clearHistory'),
+        body: t('clearHistoryNote'),
+        action: t('deleteForever'),
+      })
+    )
+      await act(() => history.clear(pageId));
+  }
+
+  return (
+    <Sheet title={t('history')} onClose={onClose}>
+      {versions?.slice(0, shown).map((version) => (
+        <VersionRow key={version.id} version={version} onPress={() => preview(version)} />
+      ))}
+      {versions && versions.length > shown && (
+        <Button label={t('showMore')} onPress={() => setShown(shown * 2)} />
+      )}
+      {versions?.length === 0 && <Text tone="muted">{t('noHistory')}</Text>}
+      {!!versions?.length && <Button icon="trash" label={t('clearHistory')} onPress={clear} />}
+    </Sheet>
+  );
+}
+
+function VersionRow({ version, onPress }: { version: Version; onPress(): void }) {
+  const { history } = useJournal();
+  const { dates } = useWords();
+  const [excerpt, setExcerpt] = useState('');
+  useEffect(() => {
+    history
+      .read(version.id)
+      .then((text) => text.ok && setExcerpt(text.value.excerpt), console.error);
+  }, [history, version.id]);
+  return (
+    <Touch testID="version" onPress={onPress} style={styles.row}>
+      <Text variant="rowTitle">{dates.moment(version.updatedAt)}</Text>
+      <Text variant="excerpt" tone="muted" numberOfLines={1}>
+        {[version.title, excerpt].filter(Boolean).join(' · ')}
+      </Text>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TARGET,
+    justifyContent: 'center',
+    marginHorizontal: -space.m,
+    paddingHorizontal: space.m,
+    borderRadius: 12,
+  },
+});

@@ -1,0 +1,66 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View, type HostInstance } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Version } from '@/core';
+import { Button, IconButton } from '@/design/Button';
+import { focusInside } from '@/design/host';
+import { Screen, TopBar } from '@/design/Screen';
+import { Text } from '@/design/Text';
+import { space } from '@/design/theme';
+import { useWords } from '@/i18n';
+import { LazyEditor } from '../page/LazyEditor';
+import { useDialogs } from '../shared/dialogs';
+
+interface Props {
+  version: Version;
+  text: { title: string; bodyJson: string; plainText: string };
+  onClose(restore?: true): void;
+}
+
+/** A version as the page then looked. */
+export function Preview({ version, text: { title, bodyJson, plainText }, onClose }: Props) {
+  const { t, dates } = useWords();
+  const { toast } = useDialogs();
+  const marginBottom = useSafeAreaInsets().bottom + space.l;
+  const when = dates.moment(version.updatedAt);
+  const dialog = useRef<HostInstance>(null);
+  useEffect(() => focusInside(dialog.current), []);
+
+  async function copy() {
+    if (await setStringAsync([title, plainText].filter(Boolean).join('\n'))) toast(t('copied'));
+  }
+
+  const start = (
+    <>
+      <IconButton icon="x" label={t('close')} onPress={() => onClose()} />
+      <Text variant="rowTitle" numberOfLines={1}>
+        {when}
+      </Text>
+    </>
+  );
+  return (
+    <View ref={dialog} role="dialog" aria-modal aria-label={when} tabIndex={-1} style={styles.fill}>
+      <Screen>
+        <TopBar start={start}>
+          <IconButton icon="copy" label={t('copyText')} onPress={copy} />
+        </TopBar>
+        <LazyEditor
+          date={dates.full(version.entryDate)}
+          load={async () => ({ title, bodyJson, readOnly: true })}
+        />
+        <Button
+          filled
+          label={t('restoreVersion')}
+          onPress={() => onClose(true)}
+          style={[styles.restore, { marginBottom }]}
+        />
+      </Screen>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
+  restore: { alignSelf: 'center', marginTop: space.s, paddingHorizontal: space.xxl },
+});

@@ -1,0 +1,52 @@
+import { readFileSync } from 'node:fs';
+import { dayOneZip } from '../support/exports';
+import { sampleLibrary } from '../support/sample';
+import { body, button, choose, expect, seed, shown, tap, test } from './support/app';
+
+test('a Day One export comes in through Import library, with a report', async ({ page }) => {
+  await page.goto('/settings');
+  await choose(page, 'Import library', { 'export.zip': await dayOneZip() });
+  await tap(page, 'Merge');
+  await expect(shown(page, 'Came in: 1 book · 2 bookmarks · 3 pages · 3 photos')).toBeVisible();
+  await expect(shown(page, /^videos\/cc.mov: left out/)).toBeVisible();
+  await tap(page, 'Done', 'Back', /^여행,/);
+  await page.getByRole('tab', { name: '2024' }).click();
+  await tap(page, /^해운대,/);
+  await expect(body(page).locator('strong')).toHaveText('good');
+  await expect(body(page).locator('.photo img').first()).toHaveJSProperty('naturalWidth', 60);
+});
+
+test('a book goes out as Markdown without its locked page, and to print with it once unlocked', async ({
+  page,
+  context,
+}) => {
+  const { bookId } = await seed(context, async (library) => {
+    const sample = await sampleLibrary(library);
+    await library.lock.createPassword('password');
+    await library.lock.lockPages([sample.letter]);
+    return sample;
+  });
+  // A browser without a screen has no print dialog.
+  await context.addInitScript(() => (window.print = () => {}));
+  await page.goto(`/book/${bookId}`);
+  const download = page.waitForEvent('download');
+  await tap(page, 'Book menu', 'Export', 'Export as Markdown', 'Leave them out');
+  expect((await download).suggestedFilename()).toBe('Travel log.zip');
+
+  await tap(page, 'Book menu', 'Export', 'Print or save as PDF', 'Unlock and include them');
+  await page.getByLabel('Password').pressSequentially('password\n');
+  const printed = page.frameLocator('iframe');
+  await expect(printed.locator('h1')).toHaveText('Travel log');
+  await expect(printed.locator('nav a')).toHaveCount(6);
+  await expect(printed.getByText('I kept the stamp.')).toBeAttached();
+  await expect(printed.locator('img').first()).toHaveJSProperty('naturalWidth', 900);
+
+  await page.goto('/settings');
+  await choose(page, 'Import library', {
+    'Travel log.zip': readFileSync(await (await download).path()),
+  });
+  await expect(shown(page, '1 book · 2 bookmarks · 5 pages · 3 photos')).toBeVisible();
+  await tap(page, 'Merge');
+  await expect(shown(page, 'Came in: 0 books · 0 bookmarks · 0 pages · 0 photos')).toBeVisible();
+  await expect(button(page, 'Done')).toBeVisible();
+});
