@@ -70,7 +70,7 @@ export function Sheet({ title, onClose, isForm, children }: Props) {
           style={styles.dialog}
         >
           <View style={styles.head}>
-            <Text role="heading" variant="heading" numberOfLines={3} style={styles.fill}>
+            <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
               {title}
             </Text>
             {close && <IconButton icon="x" tone="muted" label={t('close')} onPress={close} />}
@@ -126,5 +126,6 @@ const styles = StyleSheet.create({
     paddingRight: space.s,
     paddingTop: space.xs,
   },
+  title: { flex: 1, paddingVertical: space.m },
   content: { paddingHorizontal: 20, gap: space.m },
 });

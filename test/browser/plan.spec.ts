@@ -75,7 +75,7 @@ test('acceptance 4: buying Unlimited goes on to the fourth book, and the plan ca
   await expect(page.getByRole('alert')).toHaveText('Store unavailable, try later');
   await expectPlan(page, 'Unlimited');
 
-  await tap(page, /^Sandbox store/, 'Purchased', /^Sandbox store/, 'Refund the purchase');
+  await tap(page, /^Sandbox store/, 'Approves', /^Sandbox store/, 'Refund the purchase');
   await expectPlan(page, 'Free');
   await page.goto('/');
   await expect(books(page)).toHaveCount(4);
@@ -86,9 +86,9 @@ test('the plan card shows each answer of the store', async ({ page }) => {
   await tap(page, 'Restore purchase');
   await expect(page.getByRole('alert')).toContainText('No purchase was found');
   for (const [answer, words] of [
-    ['Failed', 'The sandbox store declined the payment.'],
+    ['Declines', 'The sandbox store declined the payment.'],
     ['Unreachable', 'Store unavailable, try later'],
-    ['Pending', /^Waiting for approval/],
+    ['Waits', /^Waiting for approval/],
   ] as const) {
     await tap(page, /^Sandbox store/, answer, BUY);
     await expect(shown(page, words)).toBeVisible();
@@ -97,7 +97,7 @@ test('the plan card shows each answer of the store', async ({ page }) => {
   await page.reload();
   await expect(shown(page, /^Waiting for approval/)).toBeVisible();
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
-  await tap(page, /^Sandbox store/, 'Purchased');
+  await tap(page, /^Sandbox store/, 'Approves');
   await expectPlan(page, 'Unlimited');
 });
 

@@ -68,6 +68,7 @@ export function Offer({ status, onCancelled }: Props) {
           label={price ? t('buyFor', { price }) : t('buy')}
           disabled={busy}
           onPress={() => ask('buy')}
+          style={styles.buy}
         />
       )}
       <Button label={t('restorePurchase')} disabled={busy} onPress={() => ask('restore')} />
@@ -87,5 +88,6 @@ function usePrice(isWanted: boolean) {
 
 const styles = StyleSheet.create({
   offer: { gap: space.xs },
+  buy: { marginTop: space.xs },
   line: { textAlign: 'center', paddingVertical: space.s },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FREE_LIMITS, type PlanStatus } from '@/core';
 import { Icon } from '@/design/Icon';
 import { Text } from '@/design/Text';
@@ -14,6 +14,9 @@ const PLANS = [
 export function PlanTable({ current }: { current: PlanStatus['plan'] | undefined }) {
   const { t } = useWords();
   const { line } = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  // With large text, three columns would break words, so each name takes a line of its own.
+  const stacked = Math.min(width, 440) / fontScale < 300;
   const rows: [MessageKey, ...(string | boolean)[]][] = [
     ['planBooks', `${FREE_LIMITS.book}`, t('noLimit')],
     ['planBookmarks', `${FREE_LIMITS.bookmark}`, t('noLimit')],
@@ -24,7 +27,7 @@ export function PlanTable({ current }: { current: PlanStatus['plan'] | undefined
   return (
     <View role="table" aria-label={t('plans')}>
       <View role="row" style={[styles.row, styles.head]}>
-        <View role="cell" style={styles.name} />
+        <View role="cell" style={stacked ? styles.line : styles.name} />
         {PLANS.map(({ plan, name, tone }) => (
           <View key={plan} role="columnheader" accessible style={styles.cell}>
             <Text variant="excerpt" tone={tone} style={[styles.centered, styles.strong]}>
@@ -40,7 +43,7 @@ export function PlanTable({ current }: { current: PlanStatus['plan'] | undefined
       </View>
       {rows.map(([name, ...values]) => (
         <View key={name} role="row" style={[styles.row, styles.ruled, { borderColor: line }]}>
-          <Text role="rowheader" variant="excerpt" style={styles.name}>
+          <Text role="rowheader" variant="excerpt" style={stacked ? styles.line : styles.name}>
             {t(name)}
           </Text>
           {PLANS.map(({ plan, name }, index) => (
@@ -70,11 +73,18 @@ function Cell({ plan, value }: { plan: string; value: string | boolean }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingVertical: space.s },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.s,
+  },
   head: { alignItems: 'flex-start', paddingTop: 0 },
   ruled: { borderTopWidth: 1 },
   name: { flex: 1.9 },
-  cell: { flex: 1, alignItems: 'center' },
+  line: { width: '100%' },
+  cell: { flex: 1, minWidth: 76, alignItems: 'center' },
   centered: { textAlign: 'center', maxWidth: '100%' },
   strong: { fontWeight: '600' },
 });
