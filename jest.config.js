@@ -1,10 +1,13 @@
-const ESM_ONLY = 'kysely|fast-check|pure-rand|lucide-react-native|@zip.js';
+const ESM_ONLY = 'kysely|fast-check|pure-rand|lucide-react-native';
+
+// It names this build for `import` alone.
+const ZIP = { '^@zip.js/zip.js/(.*)$': '<rootDir>/node_modules/@zip.js/zip.js/index-native.cjs' };
 
 /** Code without React runs on plain Node, through a compiler that starts quickly. */
 const node = {
   displayName: 'node',
   testMatch: ['<rootDir>/{src,test,bench}/**/*.test.ts'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+  moduleNameMapper: { ...ZIP, '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
   transform: { '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2023' } }] },
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY})/)`],
 };
@@ -20,6 +23,7 @@ function phone(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    moduleNameMapper: ZIP,
     testMatch: ['<rootDir>/test/**/*.test.tsx'],
     resolver: '<rootDir>/test/support/native/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/native/setup.ts'],

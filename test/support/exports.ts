@@ -2,7 +2,7 @@ import {
   Uint8ArrayReader,
   Uint8ArrayWriter,
   ZipWriter,
-} from '@zip.js/zip.js/lib/zip-core-native.js';
+} from '@zip.js/zip.js/index-native.cjs';
 import { oriented, transparent } from './pictures';
 
 export async function zipOf(files: Record<string, string | Uint8Array>, options = {}) {
