@@ -5,6 +5,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { authenticateAsync, isEnrolledAsync } from 'expo-local-authentication';
+import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { AppState, BackHandler, Linking, Platform } from 'react-native';
 import { layoutFor } from '@/design/layout';
@@ -133,6 +134,35 @@ describe('screens', () => {
     await type('Search', 'ferr');
     await fireEvent.press(await screen.findByTestId('match'));
     expect(await screen.findByDisplayValue('The ferry left')).toBeOnTheScreen();
+  });
+
+  test('the calendar shows the pages of today', async () => {
+    await withPage();
+    await launch('/calendar');
+    await tap(/Travel › General/);
+    expect(await screen.findByDisplayValue('The ferry left')).toBeOnTheScreen();
+  });
+
+  test('history restores a version', async () => {
+    const { id } = await withPage();
+    await onPhone(({ writePage }) => writePage(id, { text: 'Oops' }));
+    await launch(`/page/${id}`);
+    await screen.findByDisplayValue('Oops');
+    for (const name of ['Page menu', 'History', /The ferry left/, 'Restore this version'])
+      await tap(name);
+    await waitFor(() => expect(screen.queryByText('History')).toBeNull());
+    expect(await screen.findByDisplayValue('The ferry left')).toBeOnTheScreen();
+  });
+
+  test('a page goes to the print dialog', async () => {
+    await launch(`/page/${(await withPage()).id}`);
+    await screen.findByLabelText('Title');
+    for (const name of ['Page menu', 'Export', 'Print or save as PDF']) await tap(name);
+    await waitFor(() =>
+      expect(printAsync).toHaveBeenCalledWith({
+        html: expect.stringContaining('<p>The ferry left</p>'),
+      }),
+    );
   });
 
   test('settings change the language', async () => {

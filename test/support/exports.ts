@@ -1,8 +1,4 @@
-import {
-  Uint8ArrayReader,
-  Uint8ArrayWriter,
-  ZipWriter,
-} from '@zip.js/zip.js/index-native.cjs';
+import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js/index-native.cjs';
 import { oriented, transparent } from './pictures';
 
 export async function zipOf(files: Record<string, string | Uint8Array>, options = {}) {

@@ -198,7 +198,8 @@ export async function applyStage(
     const rows = [...stage.photos.values()].filter(({ id, pageId, localPath }) => {
       const hasPage = stage.kinds.get(pageId) === 'page';
       if (!hasPage) report.problems.push({ kind: 'photo-without-page', name: id });
-      return hasPage && localPath;
+      // Of a skipped page, only a photo that it has lost is wanted.
+      return hasPage && localPath && (applied.has(pageId) || stage.photosLost.has(id));
     });
     await upsert(db, 'photos', ['id'], rows);
     await photos.files.adopt(

@@ -54,6 +54,8 @@ export function createStage({ db, ports, heldPages }: Context, { files }: Photos
   };
   const kinds = new Map<string, Kind>();
   const photos = new Map<string, PhotosTable>();
+  /** Photos that the library knows of, but has no file for. */
+  const photosLost = new Set<string>();
   /** For each key that something is encrypted to, the first such record. */
   const keysNamed = new Map<string, string>();
   const problems: Problem[] = [];
@@ -132,6 +134,7 @@ export function createStage({ db, ports, heldPages }: Context, { files }: Photos
       await isHere.close();
       releases.push(heldPages.hold(pageId));
     }
+    if (own && !isHere) photosLost.add(id);
     const localPath = isHere ? null : await nextPath();
     if (localPath) await ports.files.write(localPath, file);
     const bytes = file.length - (keyId ? SEAL_OVERHEAD : 0);
@@ -215,5 +218,17 @@ export function createStage({ db, ports, heldPages }: Context, { files }: Photos
     await files.removeStrays();
   }
 
-  return { ...held, kinds, photos, keysNamed, problems, seen, add, addPhoto, eachBatch, discard };
+  return {
+    ...held,
+    kinds,
+    photos,
+    photosLost,
+    keysNamed,
+    problems,
+    seen,
+    add,
+    addPhoto,
+    eachBatch,
+    discard,
+  };
 }

@@ -1,9 +1,14 @@
+import { sumBy } from 'es-toolkit';
 import { digest, ok, type Loaded, type Visit } from '@/core';
 import { createStore } from '@/design/store';
 import type { BlockChange, EditorHandle } from '@/editor/bridge';
 import { createAutosave } from './autosave';
 
 export type Draft = ReturnType<typeof createDraft>;
+
+/** In characters of JSON. */
+const LARGE_DELETION = 40;
+const sizeOf = (blocks: string[] = []) => sumBy(blocks, ({ length }) => length);
 
 /** A page as it is being written. It lives outside the editor, so it outlasts any webview or screen. */
 export function createDraft(visit: Visit, onOutcome: (error: unknown) => void) {
@@ -13,17 +18,25 @@ export function createDraft(visit: Visit, onOutcome: (error: unknown) => void) {
   let editor: Pick<EditorHandle, 'insertPhoto'> | null = null;
   /** Photos given to the editor that it has not yet sent back. */
   const awaited = new Set<string>();
+  /** Text that was deleted before it was ever saved. It is saved first, so that history can have it. */
+  let beforeDeletion: string | undefined;
   const ownVersions = new Set<string>();
   const head = createStore<Pick<Loaded, 'entryDate' | 'readOnly'> | null>(null);
 
   const bodyJson = () => (blocks ? `{"type":"doc","content":[${blocks.join()}]}` : page!.bodyJson);
 
-  const autosave = createAutosave(async () => {
+  async function save(bodyJson: string) {
     const { version: base, title, entryDate } = page!;
-    const saved = await visit.save({ base, title, entryDate, bodyJson: bodyJson() });
+    const saved = await visit.save({ base, title, entryDate, bodyJson });
     if (!saved.ok) throw new Error(saved.reason);
     page = { ...page!, version: saved.value };
     ownVersions.add(saved.value);
+  }
+
+  const autosave = createAutosave(async () => {
+    if (beforeDeletion) await save(beforeDeletion);
+    beforeDeletion = undefined;
+    await save(bodyJson());
   }, onOutcome);
 
   /** Unsaved text, if there is any, else what is stored. */
@@ -48,6 +61,8 @@ export function createDraft(visit: Visit, onOutcome: (error: unknown) => void) {
   }
 
   function changeBlocks({ start, removed, blocks: added }: BlockChange) {
+    const lost = sizeOf(blocks?.slice(start, start + (removed ?? 0))) - sizeOf(added);
+    if (lost > LARGE_DELETION && autosave.isUnsaved()) beforeDeletion ??= bodyJson();
     blocks =
       removed === null
         ? added
