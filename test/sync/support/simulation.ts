@@ -109,6 +109,8 @@ async function judge(devices: Device[], service: Service, ledger: Ledger) {
   const newcomer = await openDevice(service, { seed: -1 });
   devices.push(newcomer);
   await newcomer.turnOn();
+  // From old batches it may have put together a better form of a text than the others hold.
+  for (const device of devices) await device.sync.wake();
 
   const agreed = await recordsOf(devices[0]);
   const shown = `select id, parentId, status, title, version, pinned, locked, liveChildren, pending from records where status <> 'gone' order by id`;
@@ -120,7 +122,7 @@ async function judge(devices: Device[], service: Service, ledger: Ledger) {
     ))
       assert(
         records.has(id) && isSameRecord(record, records.get(id)!),
-        `They differ on ${id}\n${JSON.stringify(record)}\n${JSON.stringify(records.get(id))}`,
+        `${'ABCD'[devices.indexOf(device)]} differs from A on ${id}\n${JSON.stringify(record)}\n${JSON.stringify(records.get(id))}`,
       );
     for (const query of [shown, keys])
       assert.deepEqual(await device.query(query), await devices[0].query(query));
