@@ -50,7 +50,8 @@ export type { Highlighted } from './text/match';
 export { digest } from './document/document';
 export type { Settings } from './settings/settings';
 export type { Rival } from './sync/conflicts';
-export type { Sync, SyncProblem, SyncStatus } from './sync/sync';
+export type { SyncProblem, SyncStatus } from './sync/status';
+export type { Sync } from './sync/sync';
 export type { TrashItem } from './trash/items';
 
 export type Journal = ReturnType<typeof createJournal>;

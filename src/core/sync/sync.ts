@@ -15,7 +15,6 @@ const TOPIC = 'sync';
 
 class Stopped extends Error {}
 
-export type { SyncProblem, SyncStatus };
 export type Sync = ReturnType<typeof createSync>;
 
 export function createSync(context: Context, cloud: Cloud, photoFiles: PhotoFiles) {
