@@ -56,7 +56,11 @@ export function OverlayHost({ children, above }: { children: ReactNode; above?: 
         {children}
       </View>
       {layers.map((layer) => (
-        <View key={layer.id} style={StyleSheet.absoluteFill} {...outOfReach(layer !== top)}>
+        <View
+          key={layer.id}
+          style={[styles.layer, layer !== top && styles.beneath]}
+          {...outOfReach(layer !== top)}
+        >
           {layer.content}
         </View>
       ))}
@@ -66,4 +70,9 @@ export function OverlayHost({ children, above }: { children: ReactNode; above?: 
   );
 }
 
-const styles = StyleSheet.create({ app: { flex: 1 } });
+const styles = StyleSheet.create({
+  app: { flex: 1 },
+  // A rising sheet reaches past the screen, and focusing it would otherwise scroll the whole app.
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  beneath: { opacity: 0 },
+});

@@ -218,6 +218,7 @@ test('photos come in order past a bad file, move, open in the viewer, and stop a
 
   await button(page, 'Photo').first().click();
   await expect(shown(page, '1 of 2')).toBeVisible();
+  await expect(page.getByTestId('viewed').locator('img')).toBeVisible();
   await page.mouse.move(300, 400);
   await page.mouse.down();
   await page.mouse.move(80, 400, { steps: 6 });

@@ -1,5 +1,13 @@
 import { getMockContext } from 'expo-router/testing-library';
-import { configure, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import {
+  configure,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { getPendingResultAsync } from 'expo-image-picker';
 import { ExpoRoot } from 'expo-router';
 import { Dimensions } from 'react-native';
 import { start } from '@/start';
@@ -17,8 +25,11 @@ export async function onPhone<T>(work: (library: any) => Promise<T>): Promise<T>
 export async function launch(initialUrl = '/', [width, height] = [390, 844]) {
   Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } });
   // The router's own helper would freeze time, but SQLite, files and images here take real time.
+  jest.mocked(getPendingResultAsync).mockClear();
   process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
   await render(<ExpoRoot context={getMockContext('src/app')} location={initialUrl} />);
+  // The launch clears the pickers' folders, so a test must not put a file there before it has.
+  await waitFor(() => expect(getPendingResultAsync).toHaveBeenCalled());
 }
 
 /** Like a finger, it does not wait for what the press sets going, which may be a sheet's answer. */

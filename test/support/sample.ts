@@ -16,7 +16,7 @@ export async function sampleLibrary(library: Library) {
   const everyday = await addBook('Everyday', '#8C3B32', '2026');
   const study = await addBook('日本語の勉強', '#35507F', '日記');
   const kyoto = value(await library.library.addBookmark(travel.bookId, 'Kyoto'));
-  await library.library.addBookmark(travel.bookId, '台北');
+  const taipei = value(await library.library.addBookmark(travel.bookId, '台北'));
   await library.library.pin(travel.bookId, true);
 
   const busan = travel.bookmarkId;
@@ -82,6 +82,11 @@ export async function sampleLibrary(library: Library) {
     title: '喝茶',
     text: '今天去台北喝茶，雨下了一整天。',
     day: '2025-11-02',
+  });
+  await addPage(taipei, {
+    title: '夜市',
+    text: '今天去台北逛夜市，雨下了一整天。',
+    day: '2026-05-02',
   });
   await library.trash.put([
     await addPage(busan, { title: 'Old timetable', text: 'The 6:40 no longer runs.' }),

@@ -10,7 +10,7 @@ export class NewerLibraryError extends Error {
 const PRAGMAS = [
   // A page of text is a few kilobytes, and larger blocks mean fewer calls to the disk.
   'page_size = 8192',
-  'cache_size = -24000',
+  'cache_size = -8000',
   // A driver without WAL answers with the mode that it keeps.
   'journal_mode = wal',
   'synchronous = full',

@@ -38,7 +38,7 @@ const TAGS = new Map(
 const CSS = `
 @page { size: A5; margin: 18mm 16mm 20mm; @bottom-center { content: counter(page); font: 8pt Georgia, serif; color: #6A6257; } }
 @page cover { margin: 0; @bottom-center { content: none; } }
-body { margin: 0; color: #26221C; font: 10.5pt/1.65 Charter, 'Iowan Old Style', Georgia, serif; line-break: strict; overflow-wrap: anywhere;
+body { margin: 0; color: #26221C; font: 10.5pt/1.65 Charter, 'Iowan Old Style', Georgia, 'Times New Roman', serif; line-break: strict; overflow-wrap: anywhere;
   print-color-adjust: exact; -webkit-print-color-adjust: exact; }
 :lang(ko) { word-break: keep-all; }
 .cover { page: cover; box-sizing: border-box; height: 100vh; padding: 48mm 18mm 0; border-left: 12mm solid rgb(0 0 0 / 0.2); color: white; text-align: center; break-after: page; }

@@ -21,7 +21,7 @@ const TABLES = { searchTitles: 'title', searchTexts: 'title, text' };
 const TUNING = { hashsize: 16_000_000, automerge: 8, pgsz: 8000 };
 
 /** Bytes of text a transaction: little behind a writer's back, more when someone waits for it. */
-const STEP = { background: 100_000, awaited: 4_000_000 };
+const STEP = { background: 100_000, awaited: 1_200_000 };
 const MOST_PAGES = 2000;
 
 const IDS_A_DAY = 2 ** 20;

@@ -40,7 +40,11 @@ export function usePhotoUri(id: string, size: 'thumbnail' | 'whole'): string | u
 export function Thumbnail({ id, style }: { id: string; style: ViewStyle }) {
   const uri = usePhotoUri(id, 'thumbnail');
   return (
-    <View aria-hidden style={[style, styles.frame, { backgroundColor: useColors().line }]}>
+    <View
+      testID="thumbnail"
+      aria-hidden
+      style={[style, styles.frame, { backgroundColor: useColors().line }]}
+    >
       {/* The image view's own caches would outlive a lock. */}
       {uri && <Image source={uri} alt="" cachePolicy="none" style={StyleSheet.absoluteFill} />}
     </View>
