@@ -80,8 +80,9 @@ export function createIndexer({ db, write, chores, changes, ports }: Context) {
   async function indexSome({ db }: Write, bytes: number) {
     const waiting = unindexed(db)
       .leftJoin('bodies', (on) => on.onRef('pageId', '=', 'id').onRef('origin', '=', 'version'))
-      .orderBy('entryDate')
-      .orderBy('createdAt');
+
+      // As they lie on disk, so that a step reads and rewrites few blocks.
+      .orderBy(sql`records.rowid`);
     const sizes = await waiting
       .select(sql<number | null>`octet_length(plainText)`.as('size'))
       .limit(Math.min(MOST_PAGES, bytes / 500))

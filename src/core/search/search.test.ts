@@ -62,6 +62,15 @@ test.each([
   }
 });
 
+test.each([3, 60])(
+  'unfinished hits follow the exact ones, among %i pages that only share the initial',
+  async (near) => {
+    const { library, ids, bookmarkId } = await libraryOf('바다', '바닷가');
+    await library.addMany(bookmarkId, near, () => ({ text: '바둑', day: '2030-01-01' }));
+    expect((await find(library, '바다')).map(({ id }) => id)).toEqual(ids);
+  },
+);
+
 test('any text is a valid query, and one past the limit is refused', async () => {
   const { library } = await libraryOf('near and far');
   for (const query of ['a*', 'NEAR(a b)', 'title:x', '^a', 'x OR', '(', '\0', '\uD83D', "';--"])

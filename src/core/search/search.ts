@@ -3,9 +3,9 @@ import { topics, type LiveQuery } from '../db/changes';
 import { listOf } from '../db/connect';
 import { isLongerThan, LIMITS } from '../limits';
 import { ok, refuse, type Result } from '../result';
-import { createMatcher, type Highlighted } from '../text/match';
+import { createMatcher, holdsAll, type Highlighted } from '../text/match';
 import { parseQuery, type Term } from '../text/query';
-import { ftsQuery } from '../text/tokens';
+import { ftsQuery, type Reading } from '../text/tokens';
 import type { Context } from '../write/context';
 import { firstIdOf, INDEX_PROGRESS, type Indexer } from './indexer';
 
@@ -33,6 +33,8 @@ type Found = Omit<Hit, 'title' | 'snippet' | 'locked'> & {
   text: string;
   locked: number;
 };
+
+const FEW = 40;
 
 const COLUMNS = sql`
   page.id, page.title, page.locked, page.entryDate, iif(page.locked, '', plainText) as text,
@@ -64,19 +66,32 @@ export function createSearch({ db }: Context, indexer: Indexer) {
           and cast(${firstIdOf(`${year}-12-31`) + firstIdOf('0000-01-02') - 1} as integer)`
       : sql``;
     const found: Found[] = [];
-    const mayBeUnfinished = terms.some((term) => term.unfinished.length > 0);
-    for (const unfinished of mayBeUnfinished ? [false, true] : [false]) {
-      for (const table of ['searchTitles', 'searchTexts']) {
-        if (found.length >= limit) return found;
-        const { rows } = await sql<Found>`
-          select ${COLUMNS} from ${sql.table(table)} as hit
-          cross join records as page on page.searchId = hit.rowid ${JOINS}
-          where hit.${sql.ref(table)} match ${ftsQuery(terms, unfinished)} ${inYear} ${inBook(request)}
-            and page.status = 'live' and page.id not in ${listOf(found.map(({ id }) => id))}
-          order by hit.rowid desc limit ${limit - found.length}`.execute(db);
-        found.push(...rows);
-      }
+    async function ask(table: string, reading: Reading, most = limit - found.length) {
+      const { rows } = await sql<Found>`
+        select ${COLUMNS} from ${sql.table(table)} as hit
+        cross join records as page on page.searchId = hit.rowid ${JOINS}
+        where hit.${sql.ref(table)} match ${ftsQuery(terms, reading)} ${inYear} ${inBook(request)}
+          and page.status = 'live' and page.id not in ${listOf(found.map(({ id }) => id))}
+        order by hit.rowid desc limit ${most}`.execute(db);
+      return rows;
     }
+
+    // Only a syllable's initial is indexed as a prefix. A longer prefix makes FTS5 gather every use
+    // of some thirty syllables first, so a few candidates are quicker to check here.
+    async function askUnfinished() {
+      const candidates = await ask('searchTexts', 'initials', FEW);
+      const holds = holdsAll(terms);
+      const hits = candidates.filter(({ title, text }) => holds(title, text));
+      const wanted = limit - found.length;
+      return candidates.length < FEW || hits.length >= wanted
+        ? hits.slice(0, wanted)
+        : ask('searchTexts', 'unfinished');
+    }
+
+    const passes = [() => ask('searchTitles', 'exact'), () => ask('searchTexts', 'exact')];
+    if (terms.some((term) => term.unfinished.length > 0))
+      passes.push(() => ask('searchTitles', 'unfinished'), askUnfinished);
+    for (const pass of passes) if (found.length < limit) found.push(...(await pass()));
     return found;
   }
 

@@ -63,6 +63,15 @@ export function createMatcher(terms: Term[]) {
 
 const withKatakana = (kana: string) => `[${kana}${String.fromCharCode(kana.charCodeAt(0) + 0x60)}]`;
 
+/** Whether a title and text hold every term in some form. */
+export function holdsAll(terms: Term[]): (title: string, text: string) => boolean {
+  const patterns = terms.map((term) => patternOf([term.exact, ...term.unfinished]));
+  return (title, text) => {
+    const folded = `${fold(title)}\n${fold(text)}`;
+    return patterns.every((pattern) => folded.search(pattern) >= 0);
+  };
+}
+
 function patternOf(forms: Unit[][]): RegExp {
   const source = (unit: Unit) =>
     typeof unit === 'string' ? escapeRegExp(unit) : `[${syllablesFrom(unit.keys).join('')}]`;

@@ -45,10 +45,23 @@ export function tokenize(folded: string): string {
   return tokensOf(folded).join(' ');
 }
 
+/** With `initials`, an unfinished syllable stands for any with its initial: too many, but quick. */
+export type Reading = 'exact' | 'unfinished' | 'initials';
+
 /** An FTS5 query for pages that hold every term. Tokens have no quotes, so a term is never syntax. */
-export function ftsQuery(terms: Term[], unfinished: boolean): string {
-  const formsOf = (term: Term) => (unfinished ? [term.exact, ...term.unfinished] : [term.exact]);
-  return terms.map((term) => `(${formsOf(term).map(phrase).join(' OR ')})`).join(' AND ');
+export function ftsQuery(terms: Term[], reading: Reading): string {
+  const widen = (unit: Unit) =>
+    typeof unit === 'string' || reading !== 'initials' ? unit : { keys: unit.keys[0]! };
+  const formsOf = (term: Term) =>
+    reading === 'exact' ? [term.exact] : [term.exact, ...term.unfinished];
+  return terms
+    .map(
+      (term) =>
+        `(${formsOf(term)
+          .map((units) => phrase(units.map(widen)))
+          .join(' OR ')})`,
+    )
+    .join(' AND ');
 }
 
 function phrase(units: Unit[]): string {
