@@ -14,7 +14,13 @@ export function Text({ variant = 'body', tone = 'ink', style, ...props }: Props)
   const { size, lines, face } = TYPE[variant];
   const lineHeight = lines[useWords().language === 'en' ? 0 : 1];
   const base = { fontSize: size, lineHeight, color: useColors()[tone] };
+  const level = props.role === 'heading' && { 'aria-level': variant === 'screenTitle' ? 1 : 2 };
   return (
-    <NativeText lineBreakStrategyIOS="hangul-word" {...props} style={[FACES[face], base, style]} />
+    <NativeText
+      {...level}
+      lineBreakStrategyIOS="hangul-word"
+      {...props}
+      style={[FACES[face], base, style]}
+    />
   );
 }

@@ -7,7 +7,7 @@ export type Unit = string | { keys: string };
 
 /** One of the things that a page must hold, as typed and as it may still be going to be. */
 export interface Term {
-  exact: Unit[];
+  exact: string[];
   unfinished: Unit[][];
 }
 

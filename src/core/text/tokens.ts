@@ -52,8 +52,12 @@ export type Reading = 'exact' | 'unfinished' | 'initials';
 export function ftsQuery(terms: Term[], reading: Reading): string {
   const widen = (unit: Unit) =>
     typeof unit === 'string' || reading !== 'initials' ? unit : { keys: unit.keys[0]! };
-  const formsOf = (term: Term) =>
-    reading === 'exact' ? [term.exact] : [term.exact, ...term.unfinished];
+  // Each form is a pass over the index, so those that another covers are left out.
+  function formsOf({ exact, unfinished }: Term): Unit[][] {
+    if (reading === 'exact' || unfinished.length === 0) return [exact];
+    const forms = reading === 'initials' ? unfinished.slice(0, 1) : unfinished;
+    return /[ㄱ-ㅎ]/.test(exact.join('')) ? [exact, ...forms] : forms;
+  }
   return terms
     .map(
       (term) =>

@@ -42,7 +42,7 @@ export function PageCell({ windows, position, card, selected, onPress, onMenu }:
   const date = [dates.short(page.entryDate), page.conflicted && t('editedTwice')]
     .filter(Boolean)
     .join(' · ');
-  const label = [title, page.pinned && t('pinned'), page.locked ? t('locked') : page.excerpt, date];
+  const label = [title, page.locked ? t('locked') : page.excerpt, date, page.pinned && t('pinned')];
   const checked = selected?.has(page.id);
   const photo = page.coverPhotoId && (
     <Thumbnail id={page.coverPhotoId} style={card ? styles.banner : styles.thumbnail} />

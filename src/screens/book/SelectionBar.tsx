@@ -1,6 +1,10 @@
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '@/design/Button';
+import { onDismissKey } from '@/design/host';
+import { useOverlays } from '@/design/Overlays';
 import { TopBar } from '@/design/Screen';
+import { useStore } from '@/design/store';
 import { Text } from '@/design/Text';
 import { useWords } from '@/i18n';
 import { useLockItems } from '../lock/useLockItems';
@@ -24,7 +28,13 @@ export function SelectionBar({ selection: { bookmarkId, ids }, total, onChange }
   const { t } = useWords();
   const { menu } = useDialogs();
   const actions = useItemActions();
+  const isCovered = useStore(useOverlays().layers).length > 0;
   const locks = useLockItems();
+  // Back and Escape leave the selection before they leave the book.
+  useEffect(
+    () => (isCovered ? undefined : onDismissKey(() => onChange(null))),
+    [isCovered, onChange],
+  );
   const hasAll = ids.size >= total;
   const count = t('selected', { count: ids.size });
 

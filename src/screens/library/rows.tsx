@@ -29,7 +29,7 @@ export function BookRow({
     t('bookmarks', { count: book.bookmarkCount }),
     t('pages', { count: book.pageCount }),
   ].join(' · ');
-  const label = [title, book.pinned && t('pinned'), counts].filter(Boolean).join(', ');
+  const label = [title, counts, book.pinned && t('pinned')].filter(Boolean).join(', ');
   return (
     <View style={[styles.row, !onFold && { borderBottomWidth: 1, borderColor: line }]}>
       <Touch aria-label={label} onPress={onPress} style={styles.main}>

@@ -19,8 +19,6 @@ export function usePageMenu(page: Page, leave: () => void) {
   const takeOut = useTakeOut();
 
   async function remove() {
-    // A save that came after the deletion would bring the page back.
-    if (!(await drafts.flush())) return;
     leave();
     await actions.remove([page.id]);
   }

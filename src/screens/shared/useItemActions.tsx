@@ -1,7 +1,7 @@
 import type { Bookmark } from '@/core';
 import type { MenuItem } from '@/design/Menu';
 import { useWords } from '@/i18n';
-import { useJournal } from './app';
+import { useApp } from './app';
 import { BookmarkPicker } from './BookmarkPicker';
 import { useDialogs, type MenuItems } from './dialogs';
 import { titleOf } from './titles';
@@ -19,13 +19,18 @@ export function groupIn(items: { pinned: boolean }[], index: number) {
 
 /** What can be done alike to books, bookmarks and pages. */
 export function useItemActions() {
-  const { library, trash } = useJournal();
+  const {
+    journal: { library, trash },
+    drafts,
+  } = useApp();
   const { t } = useWords();
   const dialogs = useDialogs();
   const act = useAct();
   const restore = useRestore();
 
   async function remove(ids: string[]): Promise<boolean> {
+    // A save that came after the deletion would bring an open page back.
+    await drafts.flush();
     if ((await act(() => trash.put(ids))) === null) return false;
     dialogs.toast(t('movedToTrash'), {
       label: t('undo'),

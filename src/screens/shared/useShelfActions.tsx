@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { COVERS, type Book, type Bookmark } from '@/core';
 import { useWords } from '@/i18n';
 import { useApp } from './app';
@@ -18,6 +19,7 @@ export function useShelfActions() {
   const dialogs = useDialogs();
   const act = useAct();
   const items = useItemActions();
+  const isAdding = useRef(false);
   const askTitle = (request: TitleRequest) =>
     dialogs.open((close) => <TitleSheet {...request} onClose={close} />);
 
@@ -49,8 +51,12 @@ export function useShelfActions() {
   }
 
   async function addPage(bookmarkId: string, day?: string) {
+    // A second tap before the first page has opened must not make another.
+    if (isAdding.current) return;
+    isAdding.current = true;
     const added = await act(() => library.addPage(bookmarkId, day));
     if (added) openPage(added.value);
+    isAdding.current = false;
   }
 
   function renameItem(
