@@ -94,7 +94,13 @@ const styles = StyleSheet.create({
   },
   label: { flexGrow: 1, flexShrink: 1 },
   value: { flexShrink: 1, textAlign: 'right' },
-  badge: { borderWidth: 1, borderRadius: 12, paddingHorizontal: space.s, paddingVertical: 2 },
+  badge: {
+    flexShrink: 0,
+    borderWidth: 1,
+    borderRadius: 12,
+    paddingHorizontal: space.s,
+    paddingVertical: 2,
+  },
   track: { width: 46, padding: 2, borderRadius: 14 },
   thumb: { width: 24, height: 24, borderRadius: 12 },
 });
