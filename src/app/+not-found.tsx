@@ -1,1 +1,1 @@
-export { Missing as default } from '@/screens/shared/navigation';
+export { Missing as default } from '@/screens/common/navigation';

@@ -3,8 +3,8 @@ import { Banner } from '@/design/Notice';
 import { Row, Section } from '@/design/Section';
 import { useWords } from '@/i18n';
 import { useTakeOut } from '../exchange/useTakeOut';
-import { useJournal, useLive } from '../shared/app';
-import { useAct } from '../shared/useAct';
+import { useJournal, useLive } from '../common/app';
+import { useAct } from '../common/useAct';
 import { useExport } from './useExport';
 import { useImport } from './useImport';
 

@@ -1,8 +1,8 @@
 import { useWords } from '@/i18n';
-import { useApp } from '../shared/app';
-import { useDialogs } from '../shared/dialogs';
-import { useAct } from '../shared/useAct';
-import { useJob } from '../shared/useJob';
+import { useApp } from '../common/app';
+import { useDialogs } from '../common/dialogs';
+import { useAct } from '../common/useAct';
+import { useJob } from '../common/useJob';
 
 /** Hands on a file that `make` writes into the cache, asking where to if the device has a choice. */
 export function useHandOn() {

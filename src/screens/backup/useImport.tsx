@@ -4,10 +4,10 @@ import { Sheet } from '@/design/Sheet';
 import { Text } from '@/design/Text';
 import { useWords } from '@/i18n';
 import { usePasswords } from '../lock/usePasswords';
-import { useApp } from '../shared/app';
-import { useDialogs } from '../shared/dialogs';
-import { useAct } from '../shared/useAct';
-import { useJob } from '../shared/useJob';
+import { useApp } from '../common/app';
+import { useDialogs } from '../common/dialogs';
+import { useAct } from '../common/useAct';
+import { useJob } from '../common/useJob';
 import { describeCounts, describeRefusal, describeReport } from './words';
 
 const MOST_LINES = 200;

@@ -1,8 +1,8 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { Screen } from '@/design/Screen';
-import { useApp, useLive } from '../shared/app';
-import { Missing } from '../shared/navigation';
+import { useApp, useLive } from '../common/app';
+import { Missing } from '../common/navigation';
 import { BookPane } from './BookPane';
 
 export function BookScreen() {

@@ -7,9 +7,9 @@ import { Text } from '@/design/Text';
 import { space, TARGET, useColors } from '@/design/theme';
 import { Touch } from '@/design/Touch';
 import { useWords } from '@/i18n';
-import { PageSummary } from '../shared/PageSummary';
-import { Thumbnail } from '../shared/Picture';
-import { titleOf } from '../shared/titles';
+import { PageSummary } from '../common/PageSummary';
+import { Thumbnail } from '../common/Picture';
+import { titleOf } from '../common/titles';
 import type { Windows } from './windows';
 
 interface Props {

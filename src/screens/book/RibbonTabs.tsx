@@ -9,9 +9,9 @@ import { Text } from '@/design/Text';
 import { space, TARGET, useColors } from '@/design/theme';
 import { Touch } from '@/design/Touch';
 import { useWords } from '@/i18n';
-import { useApp } from '../shared/app';
-import { titleOf } from '../shared/titles';
-import { useShelfActions } from '../shared/useShelfActions';
+import { useApp } from '../common/app';
+import { titleOf } from '../common/titles';
+import { useShelfActions } from '../common/useShelfActions';
 
 const TAIL = 8;
 

@@ -8,9 +8,9 @@ import { useStore } from '@/design/store';
 import { Text } from '@/design/Text';
 import { useWords } from '@/i18n';
 import { useLockItems } from '../lock/useLockItems';
-import { useJournal } from '../shared/app';
-import { useDialogs } from '../shared/dialogs';
-import { useItemActions } from '../shared/useItemActions';
+import { useJournal } from '../common/app';
+import { useDialogs } from '../common/dialogs';
+import { useItemActions } from '../common/useItemActions';
 
 export interface Selection {
   bookmarkId: string;

@@ -2,11 +2,11 @@ import { uniq } from 'es-toolkit';
 import type { Book, Bookmark, Outline } from '@/core';
 import { useWords } from '@/i18n';
 import { useTakeOut } from '../exchange/useTakeOut';
-import { useJournal } from '../shared/app';
-import { useDialogs } from '../shared/dialogs';
-import { titleOf } from '../shared/titles';
-import { useAct } from '../shared/useAct';
-import { useShelfActions } from '../shared/useShelfActions';
+import { useJournal } from '../common/app';
+import { useDialogs } from '../common/dialogs';
+import { titleOf } from '../common/titles';
+import { useAct } from '../common/useAct';
+import { useShelfActions } from '../common/useShelfActions';
 
 interface Subject {
   book: Book;

@@ -10,12 +10,12 @@ import { Text } from '@/design/Text';
 import { space } from '@/design/theme';
 import { useWords } from '@/i18n';
 import { today } from '@/i18n/dates';
-import { useJournal, useLive } from '../shared/app';
-import { BookmarkPicker } from '../shared/BookmarkPicker';
-import { useDialogs } from '../shared/dialogs';
-import { HitRow, useHitHeight } from '../shared/HitList';
-import { BackButton } from '../shared/navigation';
-import { useShelfActions } from '../shared/useShelfActions';
+import { useJournal, useLive } from '../common/app';
+import { BookmarkPicker } from '../common/BookmarkPicker';
+import { useDialogs } from '../common/dialogs';
+import { HitRow, useHitHeight } from '../common/HitList';
+import { BackButton } from '../common/navigation';
+import { useShelfActions } from '../common/useShelfActions';
 
 const ROWS_AT_ONCE = 20;
 

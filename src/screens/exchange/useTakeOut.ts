@@ -4,10 +4,10 @@ import { useWords } from '@/i18n';
 import { languageOfText } from '@/i18n/language';
 import { useHandOn } from '../backup/useExport';
 import { usePasswords } from '../lock/usePasswords';
-import { useApp } from '../shared/app';
-import { useDialogs } from '../shared/dialogs';
-import { useAct } from '../shared/useAct';
-import { useJob } from '../shared/useJob';
+import { useApp } from '../common/app';
+import { useDialogs } from '../common/dialogs';
+import { useAct } from '../common/useAct';
+import { useJob } from '../common/useJob';
 
 /** Takes a page, a book or the library out as Markdown or to print. */
 export function useTakeOut() {

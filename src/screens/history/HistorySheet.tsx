@@ -7,9 +7,9 @@ import { Text } from '@/design/Text';
 import { space, TARGET } from '@/design/theme';
 import { Touch } from '@/design/Touch';
 import { useWords } from '@/i18n';
-import { useJournal, useLive } from '../shared/app';
-import { useDialogs } from '../shared/dialogs';
-import { useAct } from '../shared/useAct';
+import { useJournal, useLive } from '../common/app';
+import { useDialogs } from '../common/dialogs';
+import { useAct } from '../common/useAct';
 import { Preview } from './Preview';
 
 const ROWS_AT_ONCE = 20;

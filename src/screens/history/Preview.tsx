@@ -10,7 +10,7 @@ import { Text } from '@/design/Text';
 import { space } from '@/design/theme';
 import { useWords } from '@/i18n';
 import { LazyEditor } from '../page/LazyEditor';
-import { useDialogs } from '../shared/dialogs';
+import { useDialogs } from '../common/dialogs';
 
 interface Props {
   version: Version;

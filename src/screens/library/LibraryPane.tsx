@@ -7,8 +7,8 @@ import { EmptyState, Screen, ScreenTitle, TopBar } from '@/design/Screen';
 import { space } from '@/design/theme';
 import { useWords } from '@/i18n';
 import { BackupReminder } from '../backup/BackupSection';
-import { useJournal, useLive } from '../shared/app';
-import { useShelfActions } from '../shared/useShelfActions';
+import { useJournal, useLive } from '../common/app';
+import { useShelfActions } from '../common/useShelfActions';
 import { SyncNotice } from '../sync/SyncNotice';
 import { Shelf } from './Shelf';
 

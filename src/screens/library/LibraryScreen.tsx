@@ -3,8 +3,8 @@ import { EmptyState, Screen } from '@/design/Screen';
 import { useStore } from '@/design/store';
 import { useWords } from '@/i18n';
 import { BookPane } from '../book/BookPane';
-import { useApp, useLive } from '../shared/app';
-import { oneOf } from '../shared/places';
+import { useApp, useLive } from '../common/app';
+import { oneOf } from '../common/places';
 import { LibraryPane } from './LibraryPane';
 
 export function LibraryScreen() {

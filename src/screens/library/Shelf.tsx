@@ -7,12 +7,12 @@ import { useLayout, useTextHeight } from '@/design/layout';
 import { ReorderList } from '@/design/ReorderList';
 import { useStore } from '@/design/store';
 import { useWords } from '@/i18n';
-import { useApp, useLive } from '../shared/app';
-import { bookHref } from '../shared/navigation';
-import { oneOf } from '../shared/places';
-import { useAct } from '../shared/useAct';
-import { groupIn } from '../shared/useItemActions';
-import { useShelfActions } from '../shared/useShelfActions';
+import { useApp, useLive } from '../common/app';
+import { bookHref } from '../common/navigation';
+import { oneOf } from '../common/places';
+import { useAct } from '../common/useAct';
+import { groupIn } from '../common/useItemActions';
+import { useShelfActions } from '../common/useShelfActions';
 import { AddRow, BookmarkRow, BookRow } from './rows';
 
 interface Line {

@@ -7,8 +7,8 @@ import { Text } from '@/design/Text';
 import { space, useColors } from '@/design/theme';
 import { Touch } from '@/design/Touch';
 import { useWords } from '@/i18n';
-import { Marked } from '../shared/PageSummary';
-import { titleOf } from '../shared/titles';
+import { Marked } from '../common/PageSummary';
+import { titleOf } from '../common/titles';
 
 interface RowProps {
   onPress(): void;

@@ -4,8 +4,8 @@ import type { Page } from '@/core';
 import { Button } from '@/design/Button';
 import { EmptyState } from '@/design/Screen';
 import { useWords } from '@/i18n';
-import { useJournal, useLive } from '../shared/app';
-import { titleOf } from '../shared/titles';
+import { useJournal, useLive } from '../common/app';
+import { titleOf } from '../common/titles';
 import { usePasswords } from './usePasswords';
 
 /** Follows the keys in memory at once, without a trip to the database. */

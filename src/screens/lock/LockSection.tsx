@@ -1,9 +1,9 @@
 import { Row, Section, SwitchRow } from '@/design/Section';
 import { useWords } from '@/i18n';
-import { useJournal, useLive } from '../shared/app';
-import { useDialogs } from '../shared/dialogs';
-import { useAct } from '../shared/useAct';
-import { useJob } from '../shared/useJob';
+import { useJournal, useLive } from '../common/app';
+import { useDialogs } from '../common/dialogs';
+import { useAct } from '../common/useAct';
+import { useJob } from '../common/useJob';
 import { usePasswords } from './usePasswords';
 
 export function LockSection() {

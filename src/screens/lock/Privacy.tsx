@@ -3,7 +3,7 @@ import { AppState, StyleSheet, View } from 'react-native';
 import { Icon } from '@/design/Icon';
 import { useOverlays } from '@/design/Overlays';
 import { useColors } from '@/design/theme';
-import { useApp } from '../shared/app';
+import { useApp } from '../common/app';
 import { useIsOpen } from './Gate';
 
 /** How long the app's own picker, camera or share sheet may put off locking again. */

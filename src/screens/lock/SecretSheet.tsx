@@ -5,7 +5,7 @@ import { Sheet } from '@/design/Sheet';
 import { Text } from '@/design/Text';
 import { TextField } from '@/design/TextField';
 import { useWords } from '@/i18n';
-import { useJournal } from '../shared/app';
+import { useJournal } from '../common/app';
 
 type Field = 'password' | 'currentPassword' | 'recoveryCode' | 'newPassword' | 'repeatPassword';
 

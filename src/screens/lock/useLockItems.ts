@@ -1,8 +1,8 @@
 import type { MenuItem } from '@/design/Menu';
 import { useWords } from '@/i18n';
-import { useApp } from '../shared/app';
-import { useAct } from '../shared/useAct';
-import { useJob } from '../shared/useJob';
+import { useApp } from '../common/app';
+import { useAct } from '../common/useAct';
+import { useJob } from '../common/useJob';
 import { usePasswords } from './usePasswords';
 
 /** Locking pages and taking their lock off, for one page's menu or a selection's. */

@@ -1,7 +1,7 @@
 import { Button } from '@/design/Button';
 import { useWords } from '@/i18n';
-import { useJournal } from '../shared/app';
-import { useDialogs } from '../shared/dialogs';
+import { useJournal } from '../common/app';
+import { useDialogs } from '../common/dialogs';
 import { RecoveryCodeSheet } from './RecoveryCodeSheet';
 import { SecretSheet, type SecretRequest } from './SecretSheet';
 

@@ -6,7 +6,7 @@ import { useColors } from '@/design/theme';
 import { LABELS, type EditorLook } from '@/editor/bridge';
 import type { EditorProps } from '@/editor/Editor';
 import { useWords } from '@/i18n';
-import { useApp } from '../shared/app';
+import { useApp } from '../common/app';
 
 let loaded: ComponentType<EditorProps> | undefined;
 const fetchEditor = once(async () => (loaded = (await import('@/editor/Editor')).default));

@@ -4,7 +4,7 @@ import { isDiskFull } from '@/core';
 import { Banner } from '@/design/Notice';
 import { useStore } from '@/design/store';
 import { useWords } from '@/i18n';
-import { useApp } from '../shared/app';
+import { useApp } from '../common/app';
 
 /** Stays on every screen until the text is saved. */
 export function NotSaved() {

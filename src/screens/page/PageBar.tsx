@@ -7,8 +7,8 @@ import { useLayout } from '@/design/layout';
 import { TopBar } from '@/design/Screen';
 import { Text } from '@/design/Text';
 import { useWords } from '@/i18n';
-import { BackButton, bookHref, goBack } from '../shared/navigation';
-import { breadcrumb } from '../shared/titles';
+import { BackButton, bookHref, goBack } from '../common/navigation';
+import { breadcrumb } from '../common/titles';
 import { usePageMenu } from './usePageMenu';
 
 /** The running head: the way back, where the page is filed, and its menu. */

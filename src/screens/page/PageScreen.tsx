@@ -2,8 +2,8 @@ import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { Screen } from '@/design/Screen';
 import { Gate } from '../lock/Gate';
-import { useApp, useLive } from '../shared/app';
-import { Missing } from '../shared/navigation';
+import { useApp, useLive } from '../common/app';
+import { Missing } from '../common/navigation';
 
 import { PageBar } from './PageBar';
 import { Writing } from './Writing';

@@ -15,9 +15,9 @@ import { Screen, TopBar } from '@/design/Screen';
 import { Text } from '@/design/Text';
 import { PALETTES, ThemeContext } from '@/design/theme';
 import { useWords } from '@/i18n';
-import { useApp } from '../shared/app';
-import { usePhotoUri } from '../shared/Picture';
-import { useAct } from '../shared/useAct';
+import { useApp } from '../common/app';
+import { usePhotoUri } from '../common/Picture';
+import { useAct } from '../common/useAct';
 
 const DARK = { dark: true, colors: PALETTES.dark };
 const MOST_ZOOM = 5;

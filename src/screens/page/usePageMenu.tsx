@@ -4,10 +4,10 @@ import { useTakeOut } from '../exchange/useTakeOut';
 import { HistorySheet } from '../history/HistorySheet';
 import { useLockItems } from '../lock/useLockItems';
 import { usePasswords } from '../lock/usePasswords';
-import { useApp } from '../shared/app';
-import { useDialogs } from '../shared/dialogs';
-import { titleOf } from '../shared/titles';
-import { useItemActions } from '../shared/useItemActions';
+import { useApp } from '../common/app';
+import { useDialogs } from '../common/dialogs';
+import { titleOf } from '../common/titles';
+import { useItemActions } from '../common/useItemActions';
 
 export function usePageMenu(page: Page, leave: () => void) {
   const { drafts } = useApp();

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { LIMITS } from '@/core';
 import type { ImageInput } from '@/core/ports';
 import { useWords } from '@/i18n';
-import { useApp } from '../shared/app';
-import { useDialogs } from '../shared/dialogs';
-import { useAct } from '../shared/useAct';
+import { useApp } from '../common/app';
+import { useDialogs } from '../common/dialogs';
+import { useAct } from '../common/useAct';
 import { addPhotos, roomIn } from './addPhotos';
 import type { Draft } from './draft';
 

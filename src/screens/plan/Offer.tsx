@@ -5,8 +5,8 @@ import { Button } from '@/design/Button';
 import { Text } from '@/design/Text';
 import { space } from '@/design/theme';
 import { useWords, type Translate } from '@/i18n';
-import { useJournal } from '../shared/app';
-import { useDialogs } from '../shared/dialogs';
+import { useJournal } from '../common/app';
+import { useDialogs } from '../common/dialogs';
 import { PlanTable } from './PlanTable';
 
 function problemOf(t: Translate, outcome: PlanOutcome): string | null {

@@ -4,8 +4,8 @@ import type { Sandbox } from '@/core/ports';
 import { Row, Section } from '@/design/Section';
 import { space } from '@/design/theme';
 import { useWords } from '@/i18n';
-import { useJournal, useLive } from '../shared/app';
-import { useDialogs } from '../shared/dialogs';
+import { useJournal, useLive } from '../common/app';
+import { useDialogs } from '../common/dialogs';
 import { Offer } from './Offer';
 
 const ANSWERS = ['purchased', 'cancelled', 'failed', 'pending', 'unreachable'] as const;

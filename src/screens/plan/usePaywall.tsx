@@ -7,8 +7,8 @@ import { Sheet } from '@/design/Sheet';
 import { Text } from '@/design/Text';
 import { useColors } from '@/design/theme';
 import { useWords } from '@/i18n';
-import { useJournal, useLive } from '../shared/app';
-import { useDialogs } from '../shared/dialogs';
+import { useJournal, useLive } from '../common/app';
+import { useDialogs } from '../common/dialogs';
 import { Offer } from './Offer';
 
 type Way = 'unlimited' | 'pages-only';

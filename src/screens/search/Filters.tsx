@@ -5,9 +5,9 @@ import { Text } from '@/design/Text';
 import { space, TARGET } from '@/design/theme';
 import { Touch } from '@/design/Touch';
 import { useWords } from '@/i18n';
-import { useJournal, useLive } from '../shared/app';
-import { useDialogs } from '../shared/dialogs';
-import { titleOf } from '../shared/titles';
+import { useJournal, useLive } from '../common/app';
+import { useDialogs } from '../common/dialogs';
+import { titleOf } from '../common/titles';
 
 export interface Narrowing {
   bookId?: string;

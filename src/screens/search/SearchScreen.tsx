@@ -11,9 +11,9 @@ import { EmptyState, Screen, TopBar } from '@/design/Screen';
 import { Text } from '@/design/Text';
 import { space, TARGET, TYPE, useColors } from '@/design/theme';
 import { useWords } from '@/i18n';
-import { useJournal, useLive } from '../shared/app';
-import { HitList } from '../shared/HitList';
-import { BackButton } from '../shared/navigation';
+import { useJournal, useLive } from '../common/app';
+import { HitList } from '../common/HitList';
+import { BackButton } from '../common/navigation';
 import { Filters, type Narrowing } from './Filters';
 
 const DEBOUNCE_MS = 200;

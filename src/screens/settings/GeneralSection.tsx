@@ -2,9 +2,9 @@ import type { Settings } from '@/core';
 import { Row, Section } from '@/design/Section';
 import { useWords } from '@/i18n';
 import { LANGUAGE_NAMES } from '@/i18n/language';
-import { useJournal, useLive } from '../shared/app';
-import { useDialogs } from '../shared/dialogs';
-import { useAct } from '../shared/useAct';
+import { useJournal, useLive } from '../common/app';
+import { useDialogs } from '../common/dialogs';
+import { useAct } from '../common/useAct';
 
 export function GeneralSection() {
   const { settings } = useJournal();

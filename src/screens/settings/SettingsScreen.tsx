@@ -8,7 +8,7 @@ import { useWords } from '@/i18n';
 import { BackupSection } from '../backup/BackupSection';
 import { LockSection } from '../lock/LockSection';
 import { PlanCard } from '../plan/PlanCard';
-import { BackButton } from '../shared/navigation';
+import { BackButton } from '../common/navigation';
 import { SyncSection } from '../sync/SyncSection';
 import { GeneralSection } from './GeneralSection';
 

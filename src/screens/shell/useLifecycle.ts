@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { warmEditor } from '../page/LazyEditor';
 import { recoverPhotos } from '../page/recoverPhotos';
-import { useApp } from '../shared/app';
-import { useAct } from '../shared/useAct';
+import { useApp } from '../common/app';
+import { useAct } from '../common/useAct';
 
 /** Housekeeping waits this long, so that the first screen has the database to itself. */
 const SETTLE_MS = 300;

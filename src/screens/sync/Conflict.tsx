@@ -6,10 +6,10 @@ import { Sheet } from '@/design/Sheet';
 import { Text } from '@/design/Text';
 import { space, useColors } from '@/design/theme';
 import { useWords } from '@/i18n';
-import { useApp, useJournal, useLive } from '../shared/app';
-import { useDialogs } from '../shared/dialogs';
-import { titleOf } from '../shared/titles';
-import { useAct } from '../shared/useAct';
+import { useApp, useJournal, useLive } from '../common/app';
+import { useDialogs } from '../common/dialogs';
+import { titleOf } from '../common/titles';
+import { useAct } from '../common/useAct';
 import { RivalText } from './RivalText';
 
 /** Shown on a page that was edited on two devices, until the writer has chosen. */

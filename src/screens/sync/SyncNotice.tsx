@@ -4,7 +4,7 @@ import { Button } from '@/design/Button';
 import { useLayout } from '@/design/layout';
 import { Banner, Progress } from '@/design/Notice';
 import { useWords } from '@/i18n';
-import { useJournal, useLive } from '../shared/app';
+import { useJournal, useLive } from '../common/app';
 import { useNotice } from './useNotice';
 
 /** Steps smaller than this are over too soon to read. */

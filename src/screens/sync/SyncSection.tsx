@@ -4,8 +4,8 @@ import { Row, Section, SwitchRow } from '@/design/Section';
 import { Text } from '@/design/Text';
 import { space } from '@/design/theme';
 import { useWords } from '@/i18n';
-import { useApp, useJournal, useLive } from '../shared/app';
-import { useAct } from '../shared/useAct';
+import { useApp, useJournal, useLive } from '../common/app';
+import { useAct } from '../common/useAct';
 import { SyncProgress } from './SyncNotice';
 import { useNotice, useTurnOn } from './useNotice';
 

@@ -1,7 +1,7 @@
 import type { Sync, SyncProblem, SyncStatus } from '@/core';
 import { useWords, type MessageKey } from '@/i18n';
-import { useDialogs } from '../shared/dialogs';
-import { useAct } from '../shared/useAct';
+import { useDialogs } from '../common/dialogs';
+import { useAct } from '../common/useAct';
 
 export interface Notice {
   body: string;

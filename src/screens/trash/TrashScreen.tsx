@@ -8,14 +8,14 @@ import { ReorderList } from '@/design/ReorderList';
 import { EmptyState, Screen, ScreenTitle, TopBar } from '@/design/Screen';
 import { space, useColors } from '@/design/theme';
 import { useWords } from '@/i18n';
-import { useJournal, useLive } from '../shared/app';
-import { useDialogs } from '../shared/dialogs';
-import { BackButton } from '../shared/navigation';
-import { Marked, PageSummary } from '../shared/PageSummary';
-import { Thumbnail } from '../shared/Picture';
-import { breadcrumb, titleOf } from '../shared/titles';
-import { useAct } from '../shared/useAct';
-import { useRestore } from '../shared/useRestore';
+import { useJournal, useLive } from '../common/app';
+import { useDialogs } from '../common/dialogs';
+import { BackButton } from '../common/navigation';
+import { Marked, PageSummary } from '../common/PageSummary';
+import { Thumbnail } from '../common/Picture';
+import { breadcrumb, titleOf } from '../common/titles';
+import { useAct } from '../common/useAct';
+import { useRestore } from '../common/useRestore';
 
 export function TrashScreen() {
   const { trash } = useJournal();
