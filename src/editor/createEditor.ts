@@ -3,6 +3,7 @@ import { TaskItem, TaskList } from '@tiptap/extension-list';
 import { Placeholder } from '@tiptap/extensions';
 import { redoDepth, undoDepth } from '@tiptap/pm/history';
 import type { Node } from '@tiptap/pm/model';
+import { Selection } from '@tiptap/pm/state';
 import { StarterKit } from '@tiptap/starter-kit';
 import { digest, documentOf, withPhotosAtEnd } from '@/core/document/document';
 import { describeChange, limits } from './blocks';
@@ -64,6 +65,7 @@ export function createEditor(element: HTMLElement, opened: Opened, host: Host): 
     element.replaceChildren();
     editor = new Editor({ ...options, content: asPlainText(opened.bodyJson), editable: false });
   }
+  placeCaretAtEnd(editor);
   if (editor.isEditable) report(editor, host);
   element.onclick = (event) => {
     const link = (event.target as Element).closest('a');
@@ -72,6 +74,13 @@ export function createEditor(element: HTMLElement, opened: Opened, host: Host): 
     host().onLink?.(link.getAttribute('href') ?? '');
   };
   return editor;
+}
+
+/** A page that begins with a photo would else open with it selected, and one key would replace it. */
+function placeCaretAtEnd({ view }: Editor): void {
+  // Any transaction makes Tiptap add a line after a last photo or list.
+  view.dispatch(view.state.tr.setMeta('addToHistory', false));
+  view.dispatch(view.state.tr.setSelection(Selection.atEnd(view.state.doc)));
 }
 
 function report(editor: Editor, host: Host): void {

@@ -191,6 +191,11 @@ test('a new page with only a photo stays, and one with nothing goes', async ({ p
   await expect(page.getByTestId('page').locator('img')).toBeVisible();
   await page.reload();
   await expectListed(page, ['A', 'B', 'Untitled']);
+
+  await tap(page, /^Untitled,/);
+  await title(page).pressSequentially('Shot\nwords');
+  await expect(body(page)).toHaveText('words');
+  await expect.poll(() => photoWidths(page)).toEqual([60]);
 });
 
 test('photos come in order past a bad file, move, open in the viewer, and stop at twenty', async ({

@@ -38,9 +38,12 @@ export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).filter({ visible: true });
 export const tap = async (page: Page, ...names: (string | RegExp)[]) => {
   for (const name of names) {
+    const before = page.url();
     await button(page, name)
       .or(page.getByRole('radio', { name, exact: true }))
       .click();
+    // The address follows the screen a moment later, and a reload before then would go forward again.
+    if (name === 'Back') await expect(page).not.toHaveURL(before);
   }
 };
 export const body = (page: Page) => page.getByRole('textbox', { name: 'Page text' });
