@@ -32,4 +32,8 @@ function phone(platform) {
   };
 }
 
-module.exports = { projects: [node, phone('ios'), phone('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [node, phone('ios'), phone('android')],
+  testTimeout: 120_000,
+  maxWorkers: '100%',
+};

@@ -36,7 +36,10 @@ export function Root({ start }: { start: Start }) {
       (app) => setLaunch({ app }),
       (error: unknown) => setLaunch({ error }),
     );
-    return () => void opening.then(({ journal }) => journal.close()).catch(() => {});
+    return () =>
+      void opening
+        .then(({ journal, drafts }) => drafts.flush().then(journal.close))
+        .catch(() => {});
   }, [start, attempt]);
 
   const ready = launch !== 'opening' && fontsSettled;
