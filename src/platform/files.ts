@@ -1,6 +1,8 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { Files, Sink, Source } from '@/core/ports';
 
+export const pathOf = (uri: string) => decodeURIComponent(uri.replace(/^file:\/\//, ''));
+
 export function createFile(file: File): Sink {
   file.create({ intermediates: true, overwrite: true });
   const handle = file.open(FileMode.WriteOnly);

@@ -2,9 +2,7 @@ import { once } from 'es-toolkit';
 import { Directory, File } from 'expo-file-system';
 import * as archive from 'react-native-zip-archive';
 import type { Zip } from '@/core/ports';
-import { cache, cachedFile, openFile } from './files';
-
-const pathOf = (uri: string) => decodeURIComponent(uri.replace(/^file:\/\//, ''));
+import { cache, cachedFile, openFile, pathOf } from './files';
 
 /** The native library works on whole folders. If a kill leaves this one, the next launch removes it. */
 function scratch() {

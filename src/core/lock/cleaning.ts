@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { topics } from '../db/changes';
+import type { Db } from '../db/connect';
 import type { Photos } from '../photos/photos';
 import type { Indexer } from '../search/indexer';
 import type { Context } from '../write/context';
@@ -35,7 +36,7 @@ export function addCleaning(
     await ports.cache.remove('shared');
     await indexer.scrub(stopping);
     if (stopping()) return;
-    await sql`pragma wal_checkpoint(truncate)`.execute(db);
+    await db.connection().execute(rewrite);
 
     await write(async (write) => {
       if ((await traces.read(write.db)) === noted) await traces.write(write, 0);
@@ -43,4 +44,15 @@ export function addCleaning(
   }
 
   return chores.add({ after: [topics.traces], delay: 200, run: clean });
+}
+
+/**
+ * `secure_delete` wipes a row where it lies, but not the stale copies that SQLite left in the free
+ * space of blocks that it moved the row out of. Only writing the file anew is rid of those.
+ */
+async function rewrite(db: Db): Promise<void> {
+  // The copy may be larger than memory. It holds nothing that is locked or deleted.
+  await sql`pragma temp_store = file`.execute(db);
+  await sql`vacuum`.execute(db).finally(() => sql`pragma temp_store = memory`.execute(db));
+  await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }
