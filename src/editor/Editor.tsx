@@ -6,6 +6,7 @@ import { useDOMImperativeHandle, type DOMImperativeFactory, type DOMProps } from
 import { useEffect, useLayoutEffect, useRef, useState, type CSSProperties, type Ref } from 'react';
 import { documentOf } from '@/core/document/document';
 import { languageOfText } from '@/i18n/language';
+import { photoIdsIn } from './blocks';
 import type { EditorActions, EditorHandle, EditorHead, EditorLook, Opened } from './bridge';
 import { createEditor, runCommand } from './createEditor';
 import { showMatch } from './find';
@@ -26,6 +27,8 @@ export default function Editor({ ref, ...props }: EditorProps) {
   const latest = useRef(props);
   const body = useRef<HTMLDivElement>(null);
   const editor = useRef<Tiptap>(null);
+  /** Photos that came while the editor was being made. */
+  const early = useRef<string[]>([]);
   const [opened, setOpened] = useState<Opened | null>(null);
   useLayoutEffect(() => {
     latest.current = props;
@@ -39,6 +42,8 @@ export default function Editor({ ref, ...props }: EditorProps) {
     if (!opened) return undefined;
     const made = createEditor(body.current!, opened, () => latest.current);
     editor.current = made;
+    const present = photoIdsIn(made.state.doc);
+    for (const id of early.current.splice(0)) if (!present.includes(id)) insertPhoto(made, id);
     if (latest.current.find) showMatch(made, latest.current.find);
     // The keyboard takes the lower half of the window, where the caret may be.
     const keepCaretInSight = () => made.isFocused && made.commands.scrollIntoView();
@@ -56,7 +61,8 @@ export default function Editor({ ref, ...props }: EditorProps) {
 
   const handle: EditorHandle = {
     run: (command) => editor.current && runCommand(editor.current, command),
-    insertPhoto: (id) => editor.current && insertPhoto(editor.current, id),
+    insertPhoto: (id) =>
+      editor.current ? insertPhoto(editor.current, id) : early.current.push(id),
   };
   useDOMImperativeHandle(
     (ref ?? null) as Ref<DOMImperativeFactory>,

@@ -83,6 +83,8 @@ export interface EditorActions {
   onBlocks?(change: BlockChange): void;
   onTools?(state: ToolState): void;
   onLimit?(limit: Limit): void;
+  /** The document does not fit the schema, so it is only shown. */
+  onReadOnly?(): void;
   onDate?(): void;
   onTurn?(to: 'previous' | 'next'): void;
   onLink?(href: string): void;

@@ -63,6 +63,7 @@ export function createEditor(element: HTMLElement, opened: Opened, host: Host): 
   } catch {
     // What this schema cannot hold is shown as plain text, and never saved over.
     element.replaceChildren();
+    host().onReadOnly?.();
     editor = new Editor({ ...options, content: asPlainText(opened.bodyJson), editable: false });
   }
   placeCaretAtEnd(editor);

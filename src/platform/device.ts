@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { Device } from '@/screens/device';
 import { codec } from './codec';
 import { documents } from './documents';
@@ -10,7 +10,8 @@ import { isSystemScreenOpen } from './systemScreens';
 export const device: Device = {
   ...documents,
   photoPicker,
-  isSystemScreenOpen,
+  // On iOS those screens never send the app to the background, so there it means that the writer left.
+  isSystemScreenOpen: () => Platform.OS === 'android' && isSystemScreenOpen(),
   showJpeg: (bytes) => ({ uri: `data:image/jpeg;base64,${codec.toBase64(bytes)}`, release() {} }),
   fromBase64: codec.fromBase64,
 

@@ -274,7 +274,7 @@ describe('the lock', () => {
       const camera = Promise.withResolvers<any>();
       jest.mocked(ImagePicker.launchCameraAsync).mockReturnValueOnce(camera.promise);
       await tap('Take a photo');
-      await become('background');
+      await become(Platform.OS === 'android' ? 'background' : 'inactive');
       if (order === 'after') await become('active');
       camera.resolve(await shot());
       await waitFor(() => expect(readdirSync(`${sandbox.root}/caches/ImagePicker`)).toEqual([]));

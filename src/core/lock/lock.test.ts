@@ -121,6 +121,14 @@ test('a password has 4 to 32 characters in any spelling, and the recovery code r
   await expectWhole(library, id, photoId);
 });
 
+test('a cancelled lock does not report success', async () => {
+  const { library, bookmarkId } = await withLockedPage();
+  const id = await library.addPage(bookmarkId, 'Open');
+  expect(await library.lock.lockPages([id], { signal: { aborted: true } })).toEqual(
+    refused('cancelled'),
+  );
+});
+
 test('an unlock under way when the app leaves does not take effect', async () => {
   const { library, id } = await withLockedPage();
   const unlocking = library.lock.unlock(PASSWORD);

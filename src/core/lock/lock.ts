@@ -59,7 +59,7 @@ export function createLock(context: Context, photos: Photos, indexer: Indexer) {
   async function lockPages(ids: string[], job: Job = {}) {
     if (!(await currentKey(db))) return refuse('no-password');
     for (const [step, batch] of chunk(ids, PAGES_A_STEP).entries()) {
-      if (job.signal?.aborted) break;
+      if (job.signal?.aborted) return refuse('cancelled');
       job.onProgress?.(step * PAGES_A_STEP, ids.length);
       await write((write) =>
         write.update(batch, (record) =>

@@ -53,7 +53,13 @@ export function Writing({ page, draft, find }: { page: Page; draft: Draft; find?
   }, [draft]);
 
   async function load() {
-    const loaded = await draft.load();
+    // Thrown while rendering, a failure reaches the error screen.
+    const loaded = await draft.load().catch((error: unknown) =>
+      setDamaged(() => {
+        throw error;
+      }),
+    );
+    if (!loaded) return null;
     setDamaged(!loaded.ok && loaded.reason === 'damaged');
     return loaded.ok ? loaded.value : null;
   }
@@ -110,6 +116,7 @@ export function Writing({ page, draft, find }: { page: Page; draft: Draft; find?
           onBlocks={draft.changeBlocks}
           onTools={tools.set}
           onLimit={(limit) => dialogs.toast(limits[limit]())}
+          onReadOnly={() => draft.head.set({ entryDate, readOnly: true })}
           onDate={chooseDate}
           onTurn={(to) => router.setParams({ id: page[`${to}Id`] ?? page.id, find: undefined })}
           onLink={offerLink}
@@ -130,7 +137,11 @@ export function Writing({ page, draft, find }: { page: Page; draft: Draft; find?
       )}
       {isEditable && (
         <View style={{ paddingBottom: bottom, backgroundColor: desk }}>
-          <Toolbar tools={tools} onCommand={onCommand} onPhotos={photos.pick} />
+          <Toolbar
+            tools={tools}
+            onCommand={onCommand}
+            onPhotos={(from) => head && photos.pick(from)}
+          />
         </View>
       )}
     </KeyboardAvoidingView>
