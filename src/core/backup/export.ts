@@ -50,6 +50,8 @@ export async function writeBackup(db: Db, ports: Ports, sink: Sink, job: Job): P
   async function flush() {
     await sink.write(codec.encodeUtf8(pending));
     pending = '';
+    // Each row is read once, so SQLite's cache of them is only weight.
+    await sql`pragma shrink_memory`.execute(db);
     job.onProgress?.(done, work);
     await clock.breathe();
     if (job.signal?.aborted) throw new Cancelled();
